@@ -1,0 +1,19 @@
+import { countries, getEmojiFlag, type ICountry } from 'countries-list';
+import type { Destination } from '../types/university';
+
+const COUNTRIES: Partial<Record<string, ICountry>> = countries;
+
+export const COUNTRY_CODES = Object.keys(COUNTRIES);
+
+export const countryName = (code: string): string => COUNTRIES[code]?.name ?? code;
+
+/** The name as it reads after "of" or "in": "India", but "the Netherlands". */
+export function countryInSentence(code: string): string {
+  const name = countryName(code);
+  return /^(United|Netherlands|Philippines)|(Islands|Republic)$/.test(name) ? `the ${name}` : name;
+}
+
+export const flagOf = (code: Destination): string => getEmojiFlag(code);
+
+/** A country's main currency. Antarctica has none. */
+export const currencyOf = (code: string): string | null => COUNTRIES[code]?.currency[0] ?? null;
