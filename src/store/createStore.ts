@@ -1,0 +1,28 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+import type { Services } from '../types/services';
+import { persistConfig } from './persistence';
+import { reducer, type State } from './reducer';
+import { writeFailed, writeSucceeded } from './slices/storage';
+import type { Dispatch, ThunkServices } from './thunk';
+
+/** Makes the store and starts reading the saved data into it. */
+export function createStore(services: Services): Store<State> & { dispatch: Dispatch } {
+  const config = persistConfig(services.storage, {
+    canWrite: (): boolean => store.getState().storage.status === 'ready',
+    onWritten: (): void => void store.dispatch(writeSucceeded()),
+    onWriteFailed: (): void => void store.dispatch(writeFailed()),
+  });
+  const extraArgument: ThunkServices = { ...services, flushWrites: () => persistor.flush() };
+
+  const store = configureStore({
+    reducer: persistReducer(config, reducer),
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument },
+        serializableCheck: { ignoredActions: [PERSIST, REHYDRATE, FLUSH] },
+      }),
+  });
+  const persistor = persistStore(store);
+  return store;
+}
