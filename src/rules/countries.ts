@@ -7,10 +7,19 @@ export const COUNTRY_CODES = Object.keys(COUNTRIES);
 
 export const countryName = (code: string): string => COUNTRIES[code]?.name ?? code;
 
+/** Other names people know it by, such as "UK". */
+export const countryAliases = (code: string): string[] => COUNTRIES[code]?.alias ?? [];
+
 /** The name as it reads after "of" or "in": "India", but "the Netherlands". */
 export function countryInSentence(code: string): string {
   const name = countryName(code);
   return /^(United|Netherlands|Philippines)|(Islands|Republic)$/.test(name) ? `the ${name}` : name;
+}
+
+/** "Tokyo, Japan", but just "Singapore". */
+export function placeOf({ city, country }: { city: string; country: string }): string {
+  const name = countryName(country);
+  return city === name ? name : `${city}, ${name}`;
 }
 
 export const flagOf = (code: Destination): string => getEmojiFlag(code);

@@ -1,6 +1,5 @@
 import type { GradingSystemId } from '../types/grading';
 import type { Destination } from '../types/university';
-import { withoutNoise } from './decimals';
 import { formatShare } from './figures';
 import { weakestResultThat } from './grades/results';
 import { formatScale } from './grades/scale';
@@ -26,7 +25,9 @@ export const RATE_NOTES: Partial<Record<Destination, string>> = {
   AU: 'In Australia this rate covers home applicants only.',
 };
 
-function describeGap(gap: number): string {
+/** Subtracts the two numbers as they are shown, so that the sentence adds up. */
+function describeGap(scale: number, difficulty: number): string {
+  const gap = Number(formatScale(scale)) - Number(formatScale(difficulty));
   if (gap === 0) return 'You are level with that.';
   return `You are ${formatScale(Math.abs(gap))} ${gap > 0 ? 'above' : 'below'} that.`;
 }
@@ -62,5 +63,5 @@ export function explainPool(
   const difficulty = difficultyOf(rate);
   const opening = `${admits}, so its difficulty is ${formatScale(difficulty)}.`;
   if (scale === null) return `${opening} Add your grades to see where you stand.`;
-  return `${opening} ${describeGap(withoutNoise(scale - difficulty))} ${describeNextPool(scale, rate, systemId)}`;
+  return `${opening} ${describeGap(scale, difficulty)} ${describeNextPool(scale, rate, systemId)}`;
 }

@@ -13,6 +13,10 @@ export function listOf(items: string[], conjunction: 'and' | 'or' = 'and'): stri
 
 export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
+type Part = string | false | null | undefined;
+
 /** Joins the parts of a meta line, leaving out the absent ones. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
+export const dotted = (...parts: Part[]): string => parts.filter(Boolean).join(' · ');
+
+/** Joins what a screen reader says for a row, leaving out the absent parts. */
+export const spoken = (...parts: Part[]): string => parts.filter(Boolean).join(', ');
