@@ -19,6 +19,11 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: [PLAIN_FOLDERS],
       resolver: 'react-native-worklets/jest/resolver.js',
+      // Metro loads the source, whose gesture callbacks Babel can turn into worklets.
+      moduleNameMapper: {
+        'gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/nativeViews.ts'],
       transformIgnorePatterns: transformIgnorePatterns.map(pattern =>

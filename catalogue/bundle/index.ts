@@ -2,6 +2,7 @@ import type { Bundle } from '../../src/data/bundle';
 import type { Tables } from '../readTables';
 import { toAward } from './awards';
 import { bundleMajors } from './majors';
+import { bundlePublishers } from './publishers';
 import { sourceOf } from './source';
 import { bundleUniversities } from './universities';
 
@@ -14,6 +15,7 @@ export function bundle(tables: Tables): Bundle {
     awards: tables.scholarships.map(toAward),
     majors: bundleMajors(tables.majors),
     unlisted: tables.unlisted,
+    publishers: bundlePublishers(tables),
     deadlines: tables.deadlines.map(row => ({
       appliesTo: row.applies_to,
       title: row.title,

@@ -1,4 +1,3 @@
- 
 import type { Award } from '../types/award';
 import type {
   Major,
@@ -19,6 +18,7 @@ export interface Bundle {
   unlisted: UnlistedUniversity[];
   deadlines: PublishedDeadline[];
   visaFacts: VisaFact[];
+  publishers: { name: string }[];
 }
 
 /** Each file is loaded the first time it is asked for, and kept. */
@@ -29,5 +29,6 @@ export const load: { [File in keyof Bundle]: () => Bundle[File] } = {
   majors: () => require('./generated/majors.json'),
   unlisted: () => require('./generated/unlisted.json'),
   deadlines: () => require('./generated/deadlines.json'),
+  publishers: () => require('./generated/publishers.json'),
   visaFacts: () => require('./generated/visaFacts.json'),
 };

@@ -1,0 +1,37 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { FONTS } from './src/constants/typography';
+import { ServicesContext } from './src/context/services';
+import { usePalette } from './src/hooks/useTheme';
+import { Gates } from './src/navigation/Gates';
+import { createStore } from './src/store/createStore';
+import type { Services } from './src/types/services';
+
+export function App({ services }: { services: Services }) {
+  const [store, setStore] = useState(() => createStore(services));
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const { page } = usePalette();
+
+  // The splash screen stays up until something is drawn.
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <Provider store={store}>
+              <StatusBar style="auto" />
+              <Gates onReload={() => setStore(createStore(services))} />
+            </Provider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

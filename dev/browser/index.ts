@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { createElement } from 'react';
+import { App } from '../../App';
+import { createRatesClient } from '../../src/api/ratesClient';
+import { lifecycle } from '../../src/device/lifecycle';
+import type { Services } from '../../src/types/services';
+import { memoryStorage } from '../memoryStorage';
+import { PORTS } from '../ports';
+import { SAMPLE_STUDENT } from '../sampleStudent';
+
+const wantsSample =
+  process.env.EXPO_PUBLIC_SAMPLE_STUDENT || new URLSearchParams(location.search).has('sample');
+
+const services: Services = {
+  storage: wantsSample ? memoryStorage(SAMPLE_STUDENT) : AsyncStorage,
+  rates: createRatesClient(`http://${location.hostname}:${PORTS.rates}`),
+  links: {
+    openPage: url => window.open(url, '_blank', 'noopener'),
+    openSettings: () => window.alert('On a phone, this opens the system settings.'),
+  },
+  lifecycle,
+  newId: randomUUID,
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list';
+import { SPACE } from '../../constants/theme';
+import { useExplore } from '../../hooks/screens/useExplore';
+import { hasFilters, hasRatesAbove, NO_FILTERS } from '../../rules/explore/filters';
+import type { Pool } from '../../rules/pools';
+import { Column, EmptyState, TabTitle } from '../ui';
+import { ExploreNotes } from './ExploreNotes';
+import { ExploreSearch } from './ExploreSearch';
+import { FilterBar } from './FilterBar';
+import { ListingRow } from './ListingRow';
+
+interface ExploreListProps {
+  startingPool?: Pool;
+  openId: string | null;
+  onOpen(id: string): void;
+}
+
+export function ExploreList({ startingPool, openId, onOpen }: ExploreListProps) {
+  const explore = useExplore(startingPool);
+  const { filters, converter } = explore;
+  const isFiltered = hasFilters(filters);
+
+  return (
+    <FlashList
+      data={explore.rows}
+      keyExtractor={({ university }) => university.id}
+      renderItem={({ item }) => (
+        <ListingRow
+          listing={item}
+          hasHigherRates={hasRatesAbove(item, filters.ceiling, converter)}
+          isOpen={item.university.id === openId}
+          onOpen={onOpen}
+        />
+      )}
+      ListHeaderComponent={
+        <Column gap="sm" style={{ paddingVertical: SPACE.xs }}>
+          <TabTitle icon="compass" title="Explore" />
+          <ExploreSearch onSearch={explore.setQuery} />
+          <FilterBar explore={explore} />
+          <ExploreNotes explore={explore} />
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title="No universities found"
+          message={
+            isFiltered
+              ? 'Nothing passes all of these filters.'
+              : 'Check the spelling, or try a shorter name.'
+          }
+          action={
+            isFiltered
+              ? { label: 'Remove the filters', onPress: () => explore.changeFilters(NO_FILTERS) }
+              : undefined
+          }
+        />
+      }
+      contentContainerStyle={{ paddingHorizontal: SPACE.page }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}

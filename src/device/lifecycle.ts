@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+import type { Lifecycle } from '../types/services';
+
+export const lifecycle: Lifecycle = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', state =>
+      listener(state === 'active' || state === 'background' ? state : 'inactive'),
+    );
+    return () => subscription.remove();
+  },
+};

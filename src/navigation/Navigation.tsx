@@ -1,0 +1,38 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { usePalette } from '../hooks/useTheme';
+import { CompareScreen } from '../screens/CompareScreen';
+import { OfferFormScreen } from '../screens/OfferFormScreen';
+import { ProfileEditScreen } from '../screens/ProfileEditScreen';
+import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { SideBySideScreen } from '../screens/SideBySideScreen';
+import { SourcesScreen } from '../screens/SourcesScreen';
+import { UniversityScreen } from '../screens/UniversityScreen';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
+
+const SETUP_OVER_TABS = {
+  routes: [{ name: 'Tabs' }, { name: 'ProfileSetup', params: { step: 0 } }],
+};
+
+export function Navigation({ startsWithSetup }: { startsWithSetup: boolean }) {
+  const { page } = usePalette();
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
+      initialState={startsWithSetup ? SETUP_OVER_TABS : undefined}>
+      <Navigator screenOptions={{ headerShown: false }}>
+        <Screen name="Tabs" component={Tabs} />
+        <Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        <Screen name="ProfileEdit" component={ProfileEditScreen} />
+        <Screen name="University" component={UniversityScreen} />
+        <Screen name="SideBySide" component={SideBySideScreen} />
+        <Screen name="OfferForm" component={OfferFormScreen} />
+        <Screen name="Compare" component={CompareScreen} />
+        <Screen name="Sources" component={SourcesScreen} />
+      </Navigator>
+    </NavigationContainer>
+  );
+}
