@@ -20,7 +20,7 @@ function amountOf(row: Row<'scholarships'>, source: Source): MoneyFigure | null 
   };
 }
 
-export function toAward(row: Row<'scholarships'>): Award {
+export function toAward(row: Row<'scholarships'>, universities: Row<'universities'>[]): Award {
   const source = sourceOf({ ...row, publisher: row.provider });
   const { min_grade: result, min_grade_system: system } = row;
   return {
@@ -28,6 +28,9 @@ export function toAward(row: Row<'scholarships'>): Award {
     name: row.name,
     countries: row.countries,
     universityIds: row.universities,
+    universityNames: universities
+      .filter(({ id }) => row.universities.includes(id))
+      .map(({ name }) => name),
     nationalities: row.nationalities.includes('any') ? 'any' : row.nationalities,
     excludedNationalities: row.excluded_nationalities,
     amount: amountOf(row, source),

@@ -12,7 +12,7 @@ export function bundle(tables: Tables): Bundle {
   return {
     universities: entries.map(({ university }) => university),
     details: entries.map(({ university, detail }) => ({ id: university.id, ...detail })),
-    awards: tables.scholarships.map(toAward),
+    awards: tables.scholarships.map(row => toAward(row, tables.universities)),
     majors: bundleMajors(tables.majors),
     unlisted: tables.unlisted,
     publishers: bundlePublishers(tables),

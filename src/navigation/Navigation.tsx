@@ -1,13 +1,17 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePalette } from '../hooks/useTheme';
+import { AidOptimizerScreen } from '../screens/AidOptimizerScreen';
 import { CompareScreen } from '../screens/CompareScreen';
 import { OfferFormScreen } from '../screens/OfferFormScreen';
 import { ProfileEditScreen } from '../screens/ProfileEditScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
+import { ScholarshipScreen } from '../screens/ScholarshipScreen';
+import { ScholarshipsScreen } from '../screens/ScholarshipsScreen';
 import { SideBySideScreen } from '../screens/SideBySideScreen';
 import { SourcesScreen } from '../screens/SourcesScreen';
 import { UniversityScreen } from '../screens/UniversityScreen';
+import { WhatIfScreen } from '../screens/WhatIfScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -31,6 +35,10 @@ export function Navigation({ startsWithSetup }: { startsWithSetup: boolean }) {
         <Screen name="SideBySide" component={SideBySideScreen} />
         <Screen name="OfferForm" component={OfferFormScreen} />
         <Screen name="Compare" component={CompareScreen} />
+        <Screen name="WhatIf" component={WhatIfScreen} />
+        <Screen name="AidOptimizer" component={AidOptimizerScreen} />
+        <Screen name="Scholarships" component={ScholarshipsScreen} />
+        <Screen name="Scholarship" component={ScholarshipScreen} />
         <Screen name="Sources" component={SourcesScreen} />
       </Navigator>
     </NavigationContainer>

@@ -1,4 +1,6 @@
 import type { Rates } from '../types/saved';
+import type { AmountReading } from './amounts';
+import { parseDecimal } from './decimals';
 
 /** What one unit of a currency is worth in another. Null when unknown, which is never 1:1. */
 export function exchangeRate(from: string, to: string, table: Rates | null): number | null {
@@ -29,4 +31,9 @@ export function converterTo(
 export function formatRate(rate: number): string {
   const decimals = 3 - Math.floor(Math.log10(rate));
   return rate.toFixed(Math.min(Math.max(decimals, 0), 20));
+}
+
+export function readRate(text: string): AmountReading {
+  const value = parseDecimal(text);
+  return value ? { value } : { problem: 'Enter a rate above 0, such as 1.35.' };
 }

@@ -80,6 +80,18 @@ export function OffersTab() {
             meta="Net cost in one currency"
             onPress={() => navigation.navigate('Compare')}
           />
+          <Row
+            leading={<IconTile name="options" />}
+            title="What-If"
+            meta="Try another grant, rent or rate"
+            onPress={() => navigation.navigate('WhatIf')}
+          />
+          <Row
+            leading={<IconTile name="ribbon" />}
+            title="Aid Optimizer"
+            meta="Appeals and scholarships to try"
+            onPress={() => navigation.navigate('AidOptimizer')}
+          />
         </RowCard>
       </Section>
     </Screen>

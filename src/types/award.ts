@@ -10,6 +10,7 @@ export interface Award extends Source {
   countries: Destination[];
   /** Empty when any university in its countries will do. */
   universityIds: string[];
+  universityNames: string[];
   nationalities: string[] | 'any';
   excludedNationalities: string[];
   amount: MoneyFigure | null;

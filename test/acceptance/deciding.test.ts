@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addOffer, launch, tap } from '../support/drive';
+import { addOffer, launch, tap, type } from '../support/drive';
 import { RATES } from '../support/examples';
 
 async function addPoundAndCanadianOffers() {
@@ -30,4 +30,15 @@ test('8. Offline with no cache, Compare says "Rates unavailable" and keeps each 
   expect(screen.getAllByText('Rates unavailable')[0]).toBeVisible();
   expect(screen.getByText('£120,000')).toBeVisible();
   expect(screen.getByText('CA$200,000')).toBeVisible();
+});
+
+test('12. In What-If, 5,000 more grant on a four-year offer takes 20,000 off', async () => {
+  await launch();
+  await addOffer('Purdue University', 4, { Tuition: '30000', Housing: '20000', Grant: '4000' });
+  await tap('What-If');
+  expect(screen.getByText('US$184,000')).toBeVisible();
+
+  await type('Grant a year', '9000');
+  expect(screen.getByText('US$164,000')).toBeVisible();
+  expect(screen.getByText('−US$20,000')).toBeVisible();
 });

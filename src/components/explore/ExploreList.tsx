@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { SPACE } from '../../constants/theme';
 import { useExplore } from '../../hooks/screens/useExplore';
 import { hasFilters, hasRatesAbove, NO_FILTERS } from '../../rules/explore/filters';
 import type { Pool } from '../../rules/pools';
-import { Column, EmptyState, TabTitle } from '../ui';
+import { Chip, Column, EmptyState, TabTitle } from '../ui';
 import { ExploreNotes } from './ExploreNotes';
 import { ExploreSearch } from './ExploreSearch';
 import { FilterBar } from './FilterBar';
@@ -16,6 +17,7 @@ interface ExploreListProps {
 }
 
 export function ExploreList({ startingPool, openId, onOpen }: ExploreListProps) {
+  const navigation = useNavigation();
   const explore = useExplore(startingPool);
   const { filters, converter } = explore;
   const isFiltered = hasFilters(filters);
@@ -34,7 +36,13 @@ export function ExploreList({ startingPool, openId, onOpen }: ExploreListProps) 
       )}
       ListHeaderComponent={
         <Column gap="sm" style={{ paddingVertical: SPACE.xs }}>
-          <TabTitle icon="compass" title="Explore" />
+          <TabTitle icon="compass" title="Explore">
+            <Chip
+              icon="ribbon"
+              label="Scholarships"
+              onPress={() => navigation.navigate('Scholarships')}
+            />
+          </TabTitle>
           <ExploreSearch onSearch={explore.setQuery} />
           <FilterBar explore={explore} />
           <ExploreNotes explore={explore} />

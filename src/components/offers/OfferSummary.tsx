@@ -42,21 +42,30 @@ export function OfferHeading({ priced, compared }: ComparedOfferProps) {
   );
 }
 
+/** Why an offer is not ranked, or why its cost is below nothing. */
+export function OfferFlags({ priced }: { priced: PricedOffer }) {
+  const missing = describeMissing(priced.cost.missing);
+  const surplus = describeSurplus(priced);
+  return (
+    <>
+      {priced.rate === null && <Meta ink="caution">{RATES_UNAVAILABLE}</Meta>}
+      {missing && <Meta ink="caution">{missing}</Meta>}
+      {surplus && <Meta ink="good">{surplus}</Meta>}
+    </>
+  );
+}
+
 /** An offer's net cost with its bar and every flag that qualifies it. Nothing here can be tapped. */
 export function OfferSummary({ priced, compared }: ComparedOfferProps) {
   const { yearlyBudget } = useAppSelector(selectProfile);
   const converter = useAppSelector(selectConverter);
-  const { offer, cost, rate, currency, amount, grants } = priced;
+  const { offer, rate, currency, amount, grants } = priced;
   const budget = yearlyBudget && checkBudget(offer, yearlyBudget, converter);
   const original =
     rate !== null &&
     currency !== offer.currency &&
     formatNetCost({ ...priced, amount: amount / rate, currency: offer.currency });
-  const [surplus, loans, missing] = [
-    describeSurplus(priced),
-    describeLoans(priced),
-    describeMissing(cost.missing),
-  ];
+  const loans = describeLoans(priced);
 
   return (
     <>
@@ -76,9 +85,7 @@ export function OfferSummary({ priced, compared }: ComparedOfferProps) {
         />
       )}
       <Column gap="hair">
-        {rate === null && <Meta ink="caution">{RATES_UNAVAILABLE}</Meta>}
-        {missing && <Meta ink="caution">{missing}</Meta>}
-        {surplus && <Meta ink="good">{surplus}</Meta>}
+        <OfferFlags priced={priced} />
         {budget && <Meta ink={BUDGET_INKS[budget.state]}>{budget.text}</Meta>}
         {loans && <Meta>{loans}</Meta>}
       </Column>
