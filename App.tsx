@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { Timekeeper } from './src/components/shell/Timekeeper';
 import { FONTS } from './src/constants/typography';
 import { ServicesContext } from './src/context/services';
 import { usePalette } from './src/hooks/useTheme';
@@ -27,6 +28,7 @@ export function App({ services }: { services: Services }) {
           <ServicesContext value={services}>
             <Provider store={store}>
               <StatusBar style="auto" />
+              <Timekeeper />
               <Gates onReload={() => setStore(createStore(services))} />
             </Provider>
           </ServicesContext>

@@ -9,6 +9,7 @@ import type { Services } from '../../src/types/services';
 import { memoryStorage } from '../memoryStorage';
 import { PORTS } from '../ports';
 import { SAMPLE_STUDENT } from '../sampleStudent';
+import { reminders } from './standIns';
 
 const wantsSample =
   process.env.EXPO_PUBLIC_SAMPLE_STUDENT || new URLSearchParams(location.search).has('sample');
@@ -21,6 +22,7 @@ const services: Services = {
     openSettings: () => window.alert('On a phone, this opens the system settings.'),
   },
   lifecycle,
+  reminders,
   newId: randomUUID,
 };
 

@@ -1,5 +1,5 @@
 import type { Placement } from '../rules/pools';
-import type { Profile } from '../types/saved';
+import type { Deadline, Profile } from '../types/saved';
 import type { FigureField, VisaFact } from '../types/university';
 import type { Tone } from './theme';
 
@@ -59,3 +59,9 @@ export const US_TUITION_LABELS: Record<Profile['usTuition'], string> = {
 
 export const JAPAN_COVERAGE = 'In Japan we list only bachelor’s degrees taught in English.';
 export const FEE_STATUS_NOTE = 'The university decides your fee status.';
+
+export const DEADLINE_STATUS_LABELS: Record<Deadline['status'], string> = {
+  planned: 'Planned',
+  submitted: 'Submitted',
+  result: 'Result',
+};

@@ -3,11 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePalette } from '../hooks/useTheme';
 import { AidOptimizerScreen } from '../screens/AidOptimizerScreen';
 import { CompareScreen } from '../screens/CompareScreen';
+import { DeadlineFormScreen } from '../screens/DeadlineFormScreen';
 import { OfferFormScreen } from '../screens/OfferFormScreen';
+import { ParentDashboardScreen } from '../screens/ParentDashboardScreen';
 import { ProfileEditScreen } from '../screens/ProfileEditScreen';
 import { ProfileSetupScreen } from '../screens/ProfileSetupScreen';
 import { ScholarshipScreen } from '../screens/ScholarshipScreen';
 import { ScholarshipsScreen } from '../screens/ScholarshipsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { SideBySideScreen } from '../screens/SideBySideScreen';
 import { SourcesScreen } from '../screens/SourcesScreen';
 import { UniversityScreen } from '../screens/UniversityScreen';
@@ -39,6 +42,9 @@ export function Navigation({ startsWithSetup }: { startsWithSetup: boolean }) {
         <Screen name="AidOptimizer" component={AidOptimizerScreen} />
         <Screen name="Scholarships" component={ScholarshipsScreen} />
         <Screen name="Scholarship" component={ScholarshipScreen} />
+        <Screen name="DeadlineForm" component={DeadlineFormScreen} />
+        <Screen name="ParentDashboard" component={ParentDashboardScreen} />
+        <Screen name="Settings" component={SettingsScreen} />
         <Screen name="Sources" component={SourcesScreen} />
       </Navigator>
     </NavigationContainer>

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { RequiredPart } from '../rules/offers/netCost';
 import type { Pool } from '../rules/pools';
+import type { Day } from '../types/day';
 
 export type ProfileSection = 'about' | 'grades' | 'budget';
 export type ShortlistView = 'pools' | 'timeline' | 'deadlines';
@@ -23,7 +24,7 @@ export type StackRoutes = {
   SideBySide: undefined;
   Scholarships: undefined;
   Scholarship: { id: string };
-  DeadlineForm: { id: string } | undefined;
+  DeadlineForm: { id?: string; due?: Day } | undefined;
   OfferForm: { id: string; focus?: RequiredPart } | undefined;
   Compare: undefined;
   WhatIf: undefined;

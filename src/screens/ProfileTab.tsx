@@ -16,9 +16,16 @@ export function ProfileTab() {
       <Section title="Family and privacy">
         <RowCard>
           <Row
+            leading={<IconTile name="people" />}
+            title="Parent Dashboard"
+            meta="Progress, deadlines and costs to read together"
+            onPress={() => navigation.navigate('ParentDashboard')}
+          />
+          <Row
             leading={<IconTile name="settings" />}
-            title="Disclaimer & Data Sources"
-            onPress={() => navigation.navigate('Sources')}
+            title="Settings"
+            meta="Lock, reminders, sources and your data"
+            onPress={() => navigation.navigate('Settings')}
           />
         </RowCard>
       </Section>

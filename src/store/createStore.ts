@@ -1,8 +1,10 @@
 import { configureStore, type Store } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
 import type { Services } from '../types/services';
+import { createQueue } from '../utils/createQueue';
 import { persistConfig } from './persistence';
 import { reducer, type State } from './reducer';
+import { reminderListener } from './reminderListener';
 import { writeFailed, writeSucceeded } from './slices/storage';
 import type { Dispatch, ThunkServices } from './thunk';
 
@@ -13,7 +15,11 @@ export function createStore(services: Services): Store<State> & { dispatch: Disp
     onWritten: (): void => void store.dispatch(writeSucceeded()),
     onWriteFailed: (): void => void store.dispatch(writeFailed()),
   });
-  const extraArgument: ThunkServices = { ...services, flushWrites: () => persistor.flush() };
+  const extraArgument: ThunkServices = {
+    ...services,
+    flushWrites: () => persistor.flush(),
+    inTurn: createQueue(),
+  };
 
   const store = configureStore({
     reducer: persistReducer(config, reducer),
@@ -21,7 +27,7 @@ export function createStore(services: Services): Store<State> & { dispatch: Disp
       defaults({
         thunk: { extraArgument },
         serializableCheck: { ignoredActions: [PERSIST, REHYDRATE, FLUSH] },
-      }),
+      }).prepend(reminderListener()),
   });
   const persistor = persistStore(store);
   return store;

@@ -8,6 +8,7 @@ import { offersSlice } from './slices/offers';
 import { profileSlice } from './slices/profile';
 import { progressSlice } from './slices/progress';
 import { rateCacheSlice, ratesRequestSlice } from './slices/rates';
+import { reminderStatusSlice } from './slices/reminders';
 import { settingsSlice } from './slices/settings';
 import { shortlistSlice } from './slices/shortlist';
 import { storageSlice } from './slices/storage';
@@ -26,6 +27,7 @@ const slices = combineSlices(
   // Held only while the app runs.
   storageSlice,
   ratesRequestSlice,
+  reminderStatusSlice,
   lockSlice,
   clockSlice,
 );

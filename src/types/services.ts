@@ -24,11 +24,31 @@ export interface Lifecycle {
   subscribe(listener: (presence: Presence) => void): () => void;
 }
 
+export interface Reminder {
+  deadlineId: string;
+  at: Date;
+  title: string;
+  body: string;
+}
+
+/** Once blocked, only the system settings can grant it. */
+export type ReminderAccess = 'granted' | 'canAsk' | 'blocked';
+
+export interface Reminders {
+  checkAccess(): Promise<ReminderAccess>;
+  askForAccess(): Promise<void>;
+  replaceAll(reminders: Reminder[]): Promise<void>;
+  clearDelivered(): Promise<void>;
+  /** Also reports a tap from before it was called. Returns the function that stops listening. */
+  onTap(listener: (deadlineId: string) => void): () => void;
+}
+
 /** Everything outside the app that it touches. Each entry point hands in its own. */
 export interface Services {
   storage: KeyValueStorage;
   rates: RatesClient;
   links: Links;
   lifecycle: Lifecycle;
+  reminders: Reminders;
   newId(): string;
 }

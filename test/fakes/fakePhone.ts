@@ -3,6 +3,7 @@ import { STORAGE_KEY } from '../../src/store/persistence';
 import { reducer } from '../../src/store/reducer';
 import { savedDataSchema } from '../../src/types/saved';
 import { fakeRates } from './fakeRates';
+import { fakeReminders } from './fakeReminders';
 
 export const NOTHING_SAVED = savedDataSchema.parse(reducer(undefined, { type: 'start' }));
 
@@ -38,6 +39,7 @@ export function fakePhone(saved = {}) {
     rates: fakeRates(),
     links: { openPage: jest.fn(), openSettings: jest.fn() },
     lifecycle: fakeLifecycle(),
+    reminders: fakeReminders(),
     newId: () => `id-${++lastId}`,
   };
 }

@@ -1,6 +1,9 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { UNIVERSITIES } from '../../data/universities';
 import { COUNTRY_CODES, countryAliases, countryName } from '../../rules/countries';
 import { CURRENCY_CODES, CURRENCY_SYMBOLS, currencyName } from '../../rules/currencies';
 import { wordsOf } from '../../rules/search/words';
+import { selectOwnUniversities } from '../../store/selectors/listings';
 import { once } from '../../utils/once';
 import type { Option } from '../ui';
 
@@ -16,4 +19,17 @@ export const currencyOptions = once((): Option<string>[] =>
     value: code,
     label: `${code} · ${currencyName(code)}`,
   })),
+);
+
+/** "None", then the student's own universities, then all the others. */
+export const selectUniversityOptions = createSelector(
+  [selectOwnUniversities],
+  (own): Option<string | null>[] => [
+    { value: null, label: 'None' },
+    ...[...new Set([...own, ...UNIVERSITIES])].map(({ id, name, aliases }) => ({
+      value: id,
+      label: name,
+      keywords: aliases,
+    })),
+  ],
 );

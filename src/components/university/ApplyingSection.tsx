@@ -1,5 +1,6 @@
 import { VISA_TOPIC_LABELS } from '../../constants/labels';
 import { detailOf, visaNoteFor } from '../../data/details';
+import { publishedDeadlinesOf } from '../../data/publishedDeadlines';
 import { useAppSelector } from '../../hooks/store';
 import { countryInSentence } from '../../rules/countries';
 import { formatDay } from '../../rules/days';
@@ -8,6 +9,7 @@ import { RATE_NOTES } from '../../rules/explainPool';
 import type { Listing } from '../../rules/listing';
 import { selectProfile } from '../../store/selectors/student';
 import type { University } from '../../types/university';
+import { PublishedDeadlineRow } from '../deadlines/PublishedDeadlineRow';
 import { FactRow } from '../figures/FactRow';
 import { FigureRow } from '../figures/FigureRow';
 import { Passage, RowCard, Section } from '../ui';
@@ -37,6 +39,7 @@ export function ApplyingSection({ listing: { university } }: { listing: Listing 
   const { nationality, ielts, toefl, toeflBand } = useAppSelector(selectProfile);
   const { country, website } = university;
   const { essayFacts } = detailOf(university);
+  const deadlines = publishedDeadlinesOf(university);
 
   return (
     <>
@@ -49,6 +52,17 @@ export function ApplyingSection({ listing: { university } }: { listing: Listing 
           <EnglishRow university={university} field="ieltsMin" score={ielts} />
           <EnglishRow university={university} field="toeflMin" score={toefl} />
           <EnglishRow university={university} field="toeflBandMin" score={toeflBand} />
+        </RowCard>
+      </Section>
+
+      <Section title="Deadlines">
+        <RowCard>
+          {deadlines.map(deadline => (
+            <PublishedDeadlineRow key={`${deadline.title} ${deadline.due}`} deadline={deadline} />
+          ))}
+          {deadlines.length === 0 && (
+            <FigureRow name="Application dates" figure={null} website={website} />
+          )}
         </RowCard>
       </Section>
 

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { UNIVERSITIES } from '../../data/universities';
+import { findUniversity, UNIVERSITIES } from '../../data/universities';
 import { balanceHint } from '../../rules/balance';
 import { listingFor } from '../../rules/listing';
 import type { State } from '../reducer';
+import { selectOffers } from './offers';
 import { selectStudent } from './student';
 
 /** Every university as the student sees it, by id. Each keeps its identity until the profile changes. */
@@ -22,4 +23,13 @@ export const selectShortlist = createSelector(
 export const selectBalanceHint = createSelector(
   [selectShortlist, selectListings],
   (shortlist, listings) => balanceHint(shortlist, [...listings.values()]),
+);
+
+/** Those on the shortlist or with an offer. */
+export const selectOwnUniversities = createSelector(
+  [selectShortlistItems, selectOffers],
+  (shortlist, offers) => {
+    const ids = new Set([...shortlist, ...offers].map(({ universityId }) => universityId));
+    return [...ids].flatMap(id => findUniversity(id) ?? []);
+  },
 );

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** The time as screens know it: renewed on return to the app, on the hour and when a deadline is saved. */
+/** The time as screens know it: renewed on the hour, on return and whenever reminders are set. */
 export const clockSlice = createSlice({
   name: 'now',
   initialState: () => Date.now(),
