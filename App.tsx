@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import { FONTS } from './src/constants/typography';
 import { ServicesContext } from './src/context/services';
 import { usePalette } from './src/hooks/useTheme';
 import { Gates } from './src/navigation/Gates';
+import { CrashScreen } from './src/screens/CrashScreen';
 import { createStore } from './src/store/createStore';
 import type { Services } from './src/types/services';
 
@@ -29,7 +31,11 @@ export function App({ services }: { services: Services }) {
             <Provider store={store}>
               <StatusBar style="auto" />
               <Timekeeper />
-              <Gates onReload={() => setStore(createStore(services))} />
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={error => services.crashReporter.record(error)}>
+                <Gates onReload={() => setStore(createStore(services))} />
+              </ErrorBoundary>
             </Provider>
           </ServicesContext>
         </KeyboardProvider>

@@ -9,20 +9,20 @@ import type { Services } from '../../src/types/services';
 import { memoryStorage } from '../memoryStorage';
 import { PORTS } from '../ports';
 import { SAMPLE_STUDENT } from '../sampleStudent';
-import { reminders } from './standIns';
+import { silentCrashReporter } from '../silentCrashReporter';
+import { fileStandIns } from './fileStandIns';
+import { standIns } from './standIns';
 
 const wantsSample =
   process.env.EXPO_PUBLIC_SAMPLE_STUDENT || new URLSearchParams(location.search).has('sample');
 
 const services: Services = {
+  ...standIns,
+  ...fileStandIns,
   storage: wantsSample ? memoryStorage(SAMPLE_STUDENT) : AsyncStorage,
   rates: createRatesClient(`http://${location.hostname}:${PORTS.rates}`),
-  links: {
-    openPage: url => window.open(url, '_blank', 'noopener'),
-    openSettings: () => window.alert('On a phone, this opens the system settings.'),
-  },
   lifecycle,
-  reminders,
+  crashReporter: silentCrashReporter,
   newId: randomUUID,
 };
 

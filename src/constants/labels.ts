@@ -1,5 +1,5 @@
 import type { Placement } from '../rules/pools';
-import type { Deadline, Profile } from '../types/saved';
+import type { Deadline, Profile, VaultDocument } from '../types/saved';
 import type { FigureField, VisaFact } from '../types/university';
 import type { Tone } from './theme';
 
@@ -64,4 +64,10 @@ export const DEADLINE_STATUS_LABELS: Record<Deadline['status'], string> = {
   planned: 'Planned',
   submitted: 'Submitted',
   result: 'Result',
+};
+
+export const DOCUMENT_TYPE_LABELS: Record<VaultDocument['type'], string> = {
+  offer: 'Offer',
+  transcript: 'Transcript',
+  other: 'Other',
 };

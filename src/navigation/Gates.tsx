@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { SaveFailureBar } from '../components/shell/SaveFailureBar';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { DisclaimerScreen } from '../screens/DisclaimerScreen';
+import { LeftoversScreen } from '../screens/LeftoversScreen';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 import { settingsChanged } from '../store/slices/settings';
+import { LockGate } from './LockGate';
 import { Navigation } from './Navigation';
 
 function DisclaimerGate() {
@@ -26,12 +28,14 @@ function DisclaimerGate() {
 /** What must hold before any screen shows, in order. */
 export function Gates({ onReload }: { onReload(): void }) {
   const status = useAppSelector(state => state.storage.status);
+  const hasLeftovers = useAppSelector(state => state.leftovers.length > 0);
   if (status === 'loading') return null;
+  if (hasLeftovers) return <LeftoversScreen />;
   if (status === 'unreadable') return <RecoveryScreen onReload={onReload} />;
   return (
-    <>
+    <LockGate>
       <DisclaimerGate />
       <SaveFailureBar />
-    </>
+    </LockGate>
   );
 }

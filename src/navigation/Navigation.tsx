@@ -4,6 +4,9 @@ import { usePalette } from '../hooks/useTheme';
 import { AidOptimizerScreen } from '../screens/AidOptimizerScreen';
 import { CompareScreen } from '../screens/CompareScreen';
 import { DeadlineFormScreen } from '../screens/DeadlineFormScreen';
+import { DeleteDataScreen } from '../screens/DeleteDataScreen';
+import { DocumentFormScreen } from '../screens/DocumentFormScreen';
+import { DocumentScreen } from '../screens/DocumentScreen';
 import { OfferFormScreen } from '../screens/OfferFormScreen';
 import { ParentDashboardScreen } from '../screens/ParentDashboardScreen';
 import { ProfileEditScreen } from '../screens/ProfileEditScreen';
@@ -14,6 +17,7 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { SideBySideScreen } from '../screens/SideBySideScreen';
 import { SourcesScreen } from '../screens/SourcesScreen';
 import { UniversityScreen } from '../screens/UniversityScreen';
+import { VaultScreen } from '../screens/VaultScreen';
 import { WhatIfScreen } from '../screens/WhatIfScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -44,6 +48,10 @@ export function Navigation({ startsWithSetup }: { startsWithSetup: boolean }) {
         <Screen name="Scholarship" component={ScholarshipScreen} />
         <Screen name="DeadlineForm" component={DeadlineFormScreen} />
         <Screen name="ParentDashboard" component={ParentDashboardScreen} />
+        <Screen name="Vault" component={VaultScreen} />
+        <Screen name="Document" component={DocumentScreen} />
+        <Screen name="DocumentForm" component={DocumentFormScreen} />
+        <Screen name="DeleteData" component={DeleteDataScreen} />
         <Screen name="Settings" component={SettingsScreen} />
         <Screen name="Sources" component={SourcesScreen} />
       </Navigator>

@@ -36,18 +36,22 @@ function step(name: StepName, when: { started: boolean; finished: boolean }, lin
   return { name, state: when.finished ? 'done' : 'inProgress', line };
 }
 
+const BLANK_AT_FIRST = [
+  'nationality',
+  'residence',
+  'gradingSystem',
+  'ielts',
+  'toefl',
+  'toeflBand',
+  'yearlyBudget',
+] as const;
+
+export const hasEnteredAnything = (profile: Profile): boolean =>
+  BLANK_AT_FIRST.some(field => profile[field] !== null);
+
 function profileStep({ profile, scale }: PathFacts): Step {
-  const { nationality, residence, gradingSystem, grades, ielts, toefl, toeflBand, yearlyBudget } =
-    profile;
-  const started = [
-    nationality,
-    residence,
-    gradingSystem,
-    ielts,
-    toefl,
-    toeflBand,
-    yearlyBudget,
-  ].some(value => value !== null);
+  const { nationality, gradingSystem, grades } = profile;
+  const started = hasEnteredAnything(profile);
   if (!gradingSystem || scale === null) {
     return step(
       'Profile',

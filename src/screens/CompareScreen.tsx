@@ -6,16 +6,7 @@ import { CostLegend } from '../components/offers/CostBar';
 import { NoOffersScreen } from '../components/offers/NoOffers';
 import { RatesNote } from '../components/offers/RatesNote';
 import { VerdictCard } from '../components/offers/VerdictCard';
-import {
-  BackHeader,
-  Button,
-  Fill,
-  optionsOf,
-  Screen,
-  Segments,
-  Spread,
-  Wrap,
-} from '../components/ui';
+import { BackHeader, Button, optionsOf, Screen, Segments, Pair, Wrap } from '../components/ui';
 import { useAppSelector } from '../hooks/store';
 import { useFreshRates } from '../hooks/useFreshRates';
 import { useLayout } from '../hooks/useLayout';
@@ -41,17 +32,13 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>) {
   if (compared.length === 0) return <NoOffersScreen title="Compare" />;
 
   const footer = (
-    <Spread gap="sm">
-      <Fill>
-        <Button kind="secondary" label="What-If" onPress={() => navigation.navigate('WhatIf')} />
-      </Fill>
-      <Fill>
-        <Button
-          label={chosen ? 'Change choice' : 'Choose an offer'}
-          onPress={() => setIsChoosing(true)}
-        />
-      </Fill>
-    </Spread>
+    <Pair>
+      <Button kind="secondary" label="What-If" onPress={() => navigation.navigate('WhatIf')} />
+      <Button
+        label={chosen ? 'Change choice' : 'Choose an offer'}
+        onPress={() => setIsChoosing(true)}
+      />
+    </Pair>
   );
 
   return (

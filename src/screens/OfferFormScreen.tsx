@@ -2,6 +2,8 @@ import { FormChoice, FormSelect } from '../components/form/fields';
 import { FormScreen } from '../components/form/FormScreen';
 import { currencyOptions } from '../components/form/options';
 import { AmountFields } from '../components/offerForm/AmountFields';
+import { LetterField } from '../components/offerForm/LetterField';
+import { ScanPanel } from '../components/offerForm/ScanPanel';
 import { UniversityField } from '../components/offerForm/UniversityField';
 import { useServices } from '../context/services';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
@@ -41,7 +43,9 @@ export function OfferFormScreen({ route }: ScreenProps<'OfferForm'>) {
         options={currencyOptions()}
       />
       <FormChoice control={form.control} name="years" label="Years of study" options={YEARS} />
+      <ScanPanel form={form} />
       <AmountFields form={form} focus={route.params?.focus} />
+      <LetterField form={form} />
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { NoOffers } from '../components/offers/NoOffers';
 import { RatesDate } from '../components/offers/RatesNote';
 import { VerdictCard } from '../components/offers/VerdictCard';
 import { Callout, Chip, IconTile, Row, RowCard, Screen, Section, TabTitle } from '../components/ui';
+import { VaultRow } from '../components/vault/VaultRow';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { converterTo } from '../rules/exchange';
 import { leadersOf, priceOffer } from '../rules/offers/compare';
@@ -92,6 +93,7 @@ export function OffersTab() {
             meta="Appeals and scholarships to try"
             onPress={() => navigation.navigate('AidOptimizer')}
           />
+          <VaultRow />
         </RowCard>
       </Section>
     </Screen>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ProfileRows } from '../components/profile/ProfileRows';
 import { ScaleCard } from '../components/profile/ScaleCard';
 import { IconTile, Row, RowCard, Screen, Section, TabTitle } from '../components/ui';
+import { VaultRow } from '../components/vault/VaultRow';
 import { useAppSelector } from '../hooks/store';
 import { selectProfile } from '../store/selectors/student';
 
@@ -21,6 +22,7 @@ export function ProfileTab() {
             meta="Progress, deadlines and costs to read together"
             onPress={() => navigation.navigate('ParentDashboard')}
           />
+          <VaultRow />
           <Row
             leading={<IconTile name="settings" />}
             title="Settings"

@@ -1,12 +1,14 @@
-import { useState } from 'react';
-import { Button, ConfirmButton, EmptyState, Notice, Screen } from '../components/ui';
-import { useServices } from '../context/services';
-import { STORAGE_KEY } from '../store/persistence';
+import { Button, ConfirmButton, EmptyState, Screen } from '../components/ui';
+import { useAppDispatch } from '../hooks/store';
+import { deleteEverything } from '../store/thunks/deleteEverything';
 
 export function RecoveryScreen({ onReload }: { onReload(): void }) {
-  const { storage } = useServices();
-  const [hasFailed, setHasFailed] = useState(false);
-  const startOver = () => storage.removeItem(STORAGE_KEY).then(onReload, () => setHasFailed(true));
+  const dispatch = useAppDispatch();
+
+  async function startOver() {
+    const leftovers = await dispatch(deleteEverything());
+    if (leftovers.length === 0) onReload();
+  }
 
   const footer = (
     <>
@@ -27,9 +29,6 @@ export function RecoveryScreen({ onReload }: { onReload(): void }) {
         title="We could not open your saved data"
         message="Nothing has been changed or deleted. Try again, or restart the phone and check for an update to Almaway."
       />
-      {hasFailed && (
-        <Notice>The saved data could not be deleted. Restart the phone and try again.</Notice>
-      )}
     </Screen>
   );
 }

@@ -8,14 +8,13 @@ import {
   Button,
   Card,
   Column,
-  Fill,
   Heading,
   Meta,
   Passage,
   RowCard,
   Screen,
   Section,
-  Spread,
+  Pair,
   Text,
   Wrap,
 } from '../components/ui';
@@ -38,14 +37,10 @@ export function ScholarshipScreen({ route }: ScreenProps<'Scholarship'>) {
   const footer = mark ? (
     <Button kind="secondary" label={`Undo “${AWARD_BADGES[mark].label}”`} onPress={markAs(null)} />
   ) : (
-    <Spread gap="sm">
-      <Fill>
-        <Button kind="secondary" label="Skip it" onPress={markAs('skipped')} />
-      </Fill>
-      <Fill>
-        <Button label="I have applied" onPress={markAs('applied')} />
-      </Fill>
-    </Spread>
+    <Pair>
+      <Button kind="secondary" label="Skip it" onPress={markAs('skipped')} />
+      <Button label="I have applied" onPress={markAs('applied')} />
+    </Pair>
   );
 
   return (

@@ -1,4 +1,5 @@
 import { ReminderFix } from '../components/deadlines/ReminderFix';
+import { LockSwitch } from '../components/shell/LockSwitch';
 import { BackHeader, Row, RowCard, Screen, Section, SwitchRow } from '../components/ui';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import type { ScreenProps } from '../navigation/routes';
@@ -12,6 +13,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen header={<BackHeader title="Settings" />}>
       <Section title="This phone">
         <RowCard>
+          <LockSwitch />
           <SwitchRow
             title="Deadline reminders"
             description="A notification at 09:00 before each planned deadline."
@@ -31,6 +33,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             title="Disclaimer & Data Sources"
             meta="Where the figures come from, and what leaves this phone"
             onPress={() => navigation.navigate('Sources')}
+          />
+          <Row
+            title="Delete All My Data"
+            titleInk="accent"
+            meta="See what would be removed, then decide"
+            onPress={() => navigation.navigate('DeleteData')}
           />
         </RowCard>
       </Section>

@@ -4,6 +4,7 @@ import {
   Disclosure,
   Meta,
   Passage,
+  Row,
   RowCard,
   Ruled,
   Screen,
@@ -19,6 +20,29 @@ export function SourcesScreen() {
   return (
     <Screen header={<BackHeader title="Disclaimer & Data Sources" />}>
       <DisclaimerPoints />
+
+      <Section
+        title="What leaves this phone"
+        note="Never your grades, amounts, deadlines or documents.">
+        <RowCard>
+          <Row
+            title="A request for exchange rates"
+            meta="Our server is asked for rates against the US dollar. It sees your IP address and keeps nothing."
+          />
+          <Row
+            title="Crash traces"
+            meta="If the app crashes, Google’s Firebase Crashlytics gets where in the code, the phone’s model and a random install id. It also counts launches, to tell how often crashes happen."
+          />
+          <Row
+            title="Scanner usage figures"
+            meta="Letters are read on this phone by Google’s ML Kit, which sends Google usage and speed figures, but not the picture or its text."
+          />
+          <Row
+            title="Pages you open"
+            meta="An official link is an ordinary visit to that website."
+          />
+        </RowCard>
+      </Section>
 
       <Section title="What we have, by country" note="How many universities have each main figure.">
         <RowCard>

@@ -11,7 +11,6 @@ import type { Dispatch, ThunkServices } from './thunk';
 /** Makes the store and starts reading the saved data into it. */
 export function createStore(services: Services): Store<State> & { dispatch: Dispatch } {
   const config = persistConfig(services.storage, {
-    canWrite: (): boolean => store.getState().storage.status === 'ready',
     onWritten: (): void => void store.dispatch(writeSucceeded()),
     onWriteFailed: (): void => void store.dispatch(writeFailed()),
   });

@@ -5,8 +5,8 @@ import type { State } from './reducer';
 
 export const STORAGE_KEY = 'almaway';
 
-/** Rejects anything but a whole record of a known format, so that none of it is dropped unseen. */
-async function checkSavedData(stored: PersistedState): Promise<PersistedState> {
+/** Refuses anything but a whole record of a known format, so that none of it is dropped unseen. */
+function checkSavedData(stored: PersistedState): PersistedState {
   if (!stored) return undefined;
   if (stored._persist?.version !== FORMAT_VERSION)
     throw new Error('The saved data has an unknown format');
@@ -17,8 +17,7 @@ async function checkSavedData(stored: PersistedState): Promise<PersistedState> {
   return { ...checked.data, _persist: stored._persist };
 }
 
-interface WriteGuard {
-  canWrite(): boolean;
+interface WriteListener {
   onWritten(): void;
   onWriteFailed(): void;
 }
@@ -27,22 +26,30 @@ interface WriteGuard {
  * Left alone, redux-persist answers a failed or slow read by saving the empty state over the
  * user's data. So it gets no timeout, and no write goes through until a read has succeeded.
  */
-export function persistConfig(storage: KeyValueStorage, guard: WriteGuard): PersistConfig<State> {
+export function persistConfig(
+  storage: KeyValueStorage,
+  listener: WriteListener,
+): PersistConfig<State> {
+  let hasBeenRead = false;
   return {
     key: STORAGE_KEY,
     keyPrefix: '',
     version: FORMAT_VERSION,
     whitelist: Object.keys(savedDataSchema.shape),
     timeout: 0,
-    migrate: checkSavedData,
-    writeFailHandler: guard.onWriteFailed,
+    async migrate(stored) {
+      const checked = checkSavedData(stored);
+      hasBeenRead = true;
+      return checked;
+    },
+    writeFailHandler: listener.onWriteFailed,
     storage: {
       getItem: (key: string) => storage.getItem(key),
       removeItem: (key: string) => storage.removeItem(key),
       async setItem(key: string, value: string) {
-        if (!guard.canWrite()) return;
+        if (!hasBeenRead) return;
         await storage.setItem(key, value);
-        guard.onWritten();
+        listener.onWritten();
       },
     },
   };

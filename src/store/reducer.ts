@@ -3,6 +3,7 @@ import { awardMarksSlice } from './slices/awardMarks';
 import { clockSlice } from './slices/clock';
 import { deadlinesSlice } from './slices/deadlines';
 import { documentsSlice } from './slices/documents';
+import { leftoversSlice } from './slices/leftovers';
 import { lockSlice } from './slices/lock';
 import { offersSlice } from './slices/offers';
 import { profileSlice } from './slices/profile';
@@ -30,6 +31,7 @@ const slices = combineSlices(
   reminderStatusSlice,
   lockSlice,
   clockSlice,
+  leftoversSlice,
 );
 
 export type State = ReturnType<typeof slices>;

@@ -2,6 +2,7 @@ import { memoryStorage } from '../../dev/memoryStorage';
 import { STORAGE_KEY } from '../../src/store/persistence';
 import { reducer } from '../../src/store/reducer';
 import { savedDataSchema } from '../../src/types/saved';
+import { fakeFiles } from './fakeFiles';
 import { fakeRates } from './fakeRates';
 import { fakeReminders } from './fakeReminders';
 
@@ -40,6 +41,13 @@ export function fakePhone(saved = {}) {
     links: { openPage: jest.fn(), openSettings: jest.fn() },
     lifecycle: fakeLifecycle(),
     reminders: fakeReminders(),
+    ...fakeFiles(),
+    biometrics: {
+      checkEnrolment: jest.fn().mockResolvedValue('biometric'),
+      authenticate: jest.fn().mockResolvedValue('passed'),
+    },
+    crashReporter: { record: jest.fn() },
+    hideFromAppSwitcher: jest.fn().mockResolvedValue(),
     newId: () => `id-${++lastId}`,
   };
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Explore } from '../../hooks/screens/useExplore';
 import { NO_FILTERS, type Filters } from '../../rules/explore/filters';
-import { Button, Fill, Sheet, Spread } from '../ui';
+import { Button, Sheet, Pair } from '../ui';
 
 export interface ExploreSheetProps {
   explore: Explore;
@@ -22,14 +22,10 @@ export function FilterSheet({ explore, title, filter, onClose, children }: Filte
   }
 
   const footer = (
-    <Spread gap="sm">
-      <Fill>
-        <Button kind="secondary" label="Clear" onPress={clear} />
-      </Fill>
-      <Fill>
-        <Button label={`Show ${explore.countWith({})}`} onPress={onClose} />
-      </Fill>
-    </Spread>
+    <Pair>
+      <Button kind="secondary" label="Clear" onPress={clear} />
+      <Button label={`Show ${explore.countWith({})}`} onPress={onClose} />
+    </Pair>
   );
 
   return (

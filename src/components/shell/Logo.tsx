@@ -4,7 +4,7 @@ import { RADIUS } from '../../constants/theme';
 export function Logo() {
   return (
     <Image
-      alt="Almaway"
+      accessibilityLabel="Almaway"
       source={require('../../assets/icons/icon.png')}
       style={{ width: 72, height: 72, borderRadius: RADIUS.card }}
     />

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
-import { Fill, Spread } from './Layout';
+import { Pair } from './Layout';
 import { Overlay } from './Overlay';
 import { Heading, Text } from './Text';
 
@@ -27,17 +27,13 @@ export function ConfirmDialog({
       <Card style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.contents}>
           <Heading align="center">{title}</Heading>
-          <Text ink="muted" align="center">
+          <Text ink="muted" align="center" style={styles.message}>
             {message}
           </Text>
-          <Spread gap="sm" style={styles.buttons}>
-            <Fill>
-              <Button kind="quiet" label={cancelLabel} onPress={onCancel} />
-            </Fill>
-            <Fill>
-              <Button {...confirm} />
-            </Fill>
-          </Spread>
+          <Pair>
+            <Button kind="quiet" label={cancelLabel} onPress={onCancel} />
+            <Button {...confirm} />
+          </Pair>
         </ScrollView>
       </Card>
     </Overlay>
@@ -53,5 +49,5 @@ const styles = StyleSheet.create({
     padding: SPACE.page,
   },
   contents: { gap: SPACE.sm },
-  buttons: { marginTop: SPACE.md },
+  message: { marginBottom: SPACE.md },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
@@ -45,6 +46,16 @@ export function Fill({ gap = 'none', style, ...props }: LayoutProps) {
 export const Rest = ({ gap = 'none', style, ...props }: LayoutProps) => (
   <Column gap={gap} style={[styles.fill, style]} {...props} />
 );
+
+/** Two buttons sharing a line equally, or stacked when the text is large. */
+export function Pair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
+  return (
+    <Spread gap="sm">
+      <Fill>{first}</Fill>
+      <Fill>{second}</Fill>
+    </Spread>
+  );
+}
 
 /** One line of pills that scrolls sideways, out to the edges of the page. */
 export function Rail(props: LayoutProps) {

@@ -33,11 +33,22 @@ export function Page({ children, hasWash }: PageProps) {
   );
 }
 
+/** The raised bar that holds a screen's main actions, clear of the home indicator. */
+export function Footer({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: SPACE.md + bottom }]}>
+      <View style={[styles.column, styles.readable]}>{children}</View>
+    </View>
+  );
+}
+
 interface PaneProps {
   children: ReactNode;
   /** Stays above the scrolling contents. */
   header?: ReactNode;
-  /** Stays below them, on a raised bar. */
+  /** Stays below them. */
   footer?: ReactNode;
   /** Uses a tablet's whole width in place of a readable column. */
   isFullWidth?: boolean;
@@ -58,11 +69,7 @@ export function Pane({ children, header, footer, isFullWidth }: PaneProps) {
           {children}
         </View>
       </KeyboardAwareScrollView>
-      {footer && (
-        <View style={[styles.footer, { paddingBottom: SPACE.md + bottom }]}>
-          <View style={[styles.column, styles.readable]}>{footer}</View>
-        </View>
-      )}
+      {footer && <Footer>{footer}</Footer>}
     </View>
   );
 }

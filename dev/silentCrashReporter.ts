@@ -1,0 +1,3 @@
+import type { CrashReporter } from '../src/types/services';
+
+export const silentCrashReporter: CrashReporter = { record() {} };
