@@ -46,9 +46,14 @@ export const SAMPLE_STUDENT: SavedData = {
     yearlyBudget: { amount: 50000, currency: 'USD' },
     displayCurrency: 'USD',
   },
-  shortlist: ['mit.edu', 'imperial.ac.uk', 'waseda.jp', 'gatech.edu', 'utoronto.ca'].map(
-    universityId => ({ universityId, addedAt: now }),
-  ),
+  shortlist: [
+    'mit.edu',
+    'imperial.ac.uk',
+    'waseda.jp',
+    'gatech.edu',
+    'utoronto.ca',
+    'ntu.edu.sg',
+  ].map(universityId => ({ universityId, addedAt: now })),
   deadlines: [
     deadline('Early Action', 'gatech.edu', -60, 'result'),
     deadline('Regular Action', 'mit.edu', -3, 'submitted'),

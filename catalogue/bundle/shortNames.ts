@@ -1,10 +1,12 @@
+import { CURRENCY_CODES } from '../../src/rules/currencies';
 import type { Row } from '../readTables';
 
 const LONGEST = 18;
 
 function candidatesOf({ name, aliases }: Row<'universities'>): string[] {
   const bare = name.replace(/^(The )?University (of|at) (the )?| (University|College)$/, '');
-  return [bare, ...aliases].filter(
+  // An alias such as "EUR" would read as a currency beside an amount.
+  return [bare, ...aliases.filter(alias => !CURRENCY_CODES.includes(alias))].filter(
     text => text.length <= LONGEST && /^[\p{Script=Latin}\d &'’.-]+$/u.test(text),
   );
 }
@@ -23,6 +25,7 @@ export function shortNamer(
     const free = candidatesOf(university).filter(isFree);
     const partOfName = free.find(text => ` ${university.name} `.includes(` ${text} `));
     if (partOfName) return partOfName;
-    return university.name.length <= LONGEST ? university.name : (free[0] ?? university.name);
+    const mainAlias = free.find(text => text === university.aliases[0]);
+return university.name.length <= LONGEST ? university.name : (mainAlias ?? university.name);
   };
 }

@@ -94,7 +94,7 @@ function aidStep({ offers, markedAwardCount, unmarkedAwardCount }: PathFacts): S
   const line =
     unmarkedAwardCount > 0
       ? `${countOf(unmarkedAwardCount, 'scholarship')} to look at`
-      : 'No matched scholarships left';
+      : 'No scholarships to look at';
   return step(
     'Aid',
     { started: markedAwardCount > 0, finished: offers.length > 0 && unmarkedAwardCount === 0 },

@@ -6,7 +6,8 @@ import { CostLegend } from '../components/offers/CostBar';
 import { NoOffersScreen } from '../components/offers/NoOffers';
 import { RatesNote } from '../components/offers/RatesNote';
 import { VerdictCard } from '../components/offers/VerdictCard';
-import { BackHeader, Button, optionsOf, Screen, Segments, Pair, Wrap } from '../components/ui';
+import { BackHeader, Button, optionsOf, Screen, Segments, Pair } from '../components/ui';
+import { SPACE } from '../constants/theme';
 import { useAppSelector } from '../hooks/store';
 import { useFreshRates } from '../hooks/useFreshRates';
 import { useLayout } from '../hooks/useLayout';
@@ -21,7 +22,7 @@ import {
 const SPANS = optionsOf({ wholeDegree: 'Whole degree', perYear: 'Per year' });
 
 export function CompareScreen({ navigation }: ScreenProps<'Compare'>) {
-  const { isTablet, isLargeText } = useLayout();
+  const { isTablet, columns } = useLayout();
   const [span, setSpan] = useState<Span>('wholeDegree');
   const [isChoosing, setIsChoosing] = useState(false);
   const compared = useAppSelector(state => selectComparedOffers(state, span));
@@ -45,13 +46,15 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>) {
     <Screen header={<BackHeader title="Compare" />} footer={footer} isFullWidth={isTablet}>
       <VerdictCard compared={compared} span={span} />
       <Segments options={SPANS} value={span} onChange={setSpan} />
-      <Wrap gap="md" align="flex-start">
+      <View style={styles.grid}>
         {compared.map(priced => (
-          <View key={priced.offer.id} style={isTablet && !isLargeText ? styles.column : styles.row}>
+          <View
+            key={priced.offer.id}
+            style={[styles.cell, { width: `${100 / Math.min(compared.length, columns)}%` }]}>
             <CompareCard priced={priced} compared={compared} span={span} />
           </View>
         ))}
-      </Wrap>
+      </View>
       {compared.some(({ rate }) => rate !== null) && <CostLegend />}
       {needsRates && <RatesNote />}
       {isChoosing && <ChooseSheet onClose={() => setIsChoosing(false)} />}
@@ -60,6 +63,6 @@ export function CompareScreen({ navigation }: ScreenProps<'Compare'>) {
 }
 
 const styles = StyleSheet.create({
-  row: { width: '100%' },
-  column: { flexGrow: 1, flexBasis: 230 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.md / 2 },
+  cell: { padding: SPACE.md / 2 },
 });

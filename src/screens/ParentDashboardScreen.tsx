@@ -13,7 +13,9 @@ export function ParentDashboardScreen() {
   const chosen = useAppSelector(selectChosenOffer);
   return (
     <Screen hasWash header={<BackHeader title="Parent Dashboard" />}>
-      <PathProgress />
+      <Section title="Their path to university">
+        <PathProgress />
+      </Section>
       {chosen && (
         <Callout
           tone="good"
@@ -22,7 +24,7 @@ export function ParentDashboardScreen() {
       <ParentDeadlines />
       <ParentShortlist />
       <ParentOffers />
-      <Section title="Their progress">
+      <Section title="Step by step">
         <PathSteps />
       </Section>
     </Screen>

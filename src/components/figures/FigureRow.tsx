@@ -16,9 +16,8 @@ interface FigureRowProps extends NamedFigure {
 export function FigureRow({ label, note, ...named }: FigureRowProps) {
   const { name, figure } = named;
   const credit = figure && creditOf(figure);
-  const subtitle = (
+  const smallPrint = (
     <>
-      {label && <Meta ink="text">{name}</Meta>}
       {note && <Meta ink={note.ink}>{note.text}</Meta>}
       {credit && <Meta>{credit}</Meta>}
     </>
@@ -28,7 +27,12 @@ export function FigureRow({ label, note, ...named }: FigureRowProps) {
       label={spoken(label, name, describeFigure(figure), note?.text, credit)}
       sheet={close => <FigureSheet {...named} onClose={close} />}>
       <SourcedRow>
-        <FigureValue figure={figure} title={<Text>{label ?? name}</Text>} subtitle={subtitle} />
+        <FigureValue
+          figure={figure}
+          title={<Text>{label ?? name}</Text>}
+          subtitle={label ? <Meta ink="text">{name}</Meta> : smallPrint}
+        />
+        {label && smallPrint}
       </SourcedRow>
     </SheetTrigger>
   );

@@ -56,8 +56,8 @@ export function FigureValue({
       <Inline align="flex-start">
         <Rest>{subtitle}</Rest>
         {marks !== '' && (
-          <Meta align="right" style={{ maxWidth: '45%' }}>
-            {marks.replace(' · ', '\n')}
+          <Meta align="right" style={{ maxWidth: '56%' }}>
+            {marks}
           </Meta>
         )}
       </Inline>

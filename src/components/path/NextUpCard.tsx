@@ -3,6 +3,7 @@ import { useAppSelector } from '../../hooks/store';
 import { formatWeekday } from '../../rules/days';
 import { countdownTo, isPlanned } from '../../rules/deadlines/order';
 import type { StepName } from '../../rules/path';
+import { selectAwardsToApplyFor } from '../../store/selectors/awards';
 import { selectToday } from '../../store/selectors/clock';
 import { selectDeadlines } from '../../store/selectors/deadlines';
 import { selectChosenOffer } from '../../store/selectors/offers';
@@ -31,8 +32,9 @@ export function NextUpCard({ onOpen }: { onOpen(name: StepName): void }) {
   const today = useAppSelector(selectToday);
   const deadline = useAppSelector(selectDeadlines).find(isPlanned);
   const chosen = useAppSelector(selectChosenOffer);
-  const next =
-    useAppSelector(selectPathSteps).find(({ state }) => state !== 'done')?.name ?? 'Decide';
+  const hasAwardsLeft = useAppSelector(selectAwardsToApplyFor).length > 0;
+  const unfinished = useAppSelector(selectPathSteps).filter(({ state }) => state !== 'done');
+  const next = unfinished.find(({ name }) => name !== 'Aid' || hasAwardsLeft)?.name ?? 'Decide';
 
   if (deadline) {
     const { title, due, universityId } = deadline;

@@ -77,6 +77,7 @@ export function IconButton({
 
 const useStyles = themedStyles(palette => ({
   button: {
+    flexGrow: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
-import { Switch, View } from 'react-native';
-import { usePalette } from '../../hooks/useTheme';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { themedStyles } from '../../hooks/useTheme';
 import { Ruled } from './Card';
 import { Inline, Rest } from './Layout';
 import { Tappable } from './Tappable';
@@ -15,9 +16,9 @@ interface SwitchRowProps {
 
 /** The whole title line is the switch. The description stays readable when it is disabled. */
 export function SwitchRow({ title, description, isOn, disabled, onChange }: SwitchRowProps) {
-  const palette = usePalette();
+  const styles = useStyles();
   return (
-    <Ruled style={{ paddingTop: 2 }}>
+    <Ruled style={styles.row}>
       <Tappable
         role="switch"
         label={title}
@@ -28,12 +29,8 @@ export function SwitchRow({ title, description, isOn, disabled, onChange }: Swit
           <Rest>
             <Text preset="strong">{title}</Text>
           </Rest>
-          <View aria-hidden style={{ pointerEvents: 'none' }}>
-            <Switch
-              value={isOn}
-              trackColor={{ false: palette.inputBorder, true: palette.solid }}
-              thumbColor={palette.onSolid}
-            />
+          <View style={[styles.track, isOn && styles.trackOn]}>
+            <View style={styles.thumb} />
           </View>
         </Inline>
       </Tappable>
@@ -41,3 +38,10 @@ export function SwitchRow({ title, description, isOn, disabled, onChange }: Swit
     </Ruled>
   );
 }
+
+const useStyles = themedStyles(palette => ({
+  row: { gap: 0, paddingTop: SPACE.xs },
+  track: { width: 50, padding: 3, borderRadius: RADIUS.pill, backgroundColor: palette.inputBorder },
+  trackOn: { alignItems: 'flex-end', backgroundColor: palette.solid },
+  thumb: { width: 24, height: 24, borderRadius: RADIUS.pill, backgroundColor: palette.onSolid },
+}));

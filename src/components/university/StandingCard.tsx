@@ -30,7 +30,7 @@ export function StandingCard({ listing }: { listing: Listing }) {
       {countryNote && <Meta>{countryNote}</Meta>}
       {isExample(acceptanceRate) && <Meta>This rate covers example courses only.</Meta>}
       {listing.caution && (
-        <Callout tone="caution">{`${listing.caution}, so do not count on it.`}</Callout>
+        <Callout tone="caution">{`${listing.caution}. Do not count on it.`}</Callout>
       )}
       {listing.pool === 'needsGrades' && (
         <Button

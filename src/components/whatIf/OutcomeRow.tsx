@@ -23,7 +23,7 @@ export const OutcomeRow = memo(function OutcomeRow({
 }: OutcomeRowProps) {
   return (
     <Column gap="xs">
-      <Wrap style={{ minHeight: 24, rowGap: 0 }}>
+      <Wrap style={{ minHeight: 24, rowGap: 0, justifyContent: 'flex-end' }}>
         <Text preset="strong" style={{ flexGrow: 1 }}>
           {name}
         </Text>

@@ -35,7 +35,7 @@ export function checkGrades({ minGrade }: Award, scale: number | null): Conditio
   const grades = minGrade ? [{ subject: '', grade: String(minGrade.result) }] : [];
   const minimum = scaleFor(minGrade?.system ?? null, grades);
   if (!minGrade || minimum === null)
-    return { state: 'met', text: 'No minimum grade that we can test' };
+    return { state: 'toCheck', text: 'It sets no minimum that we can test' };
 
   const needs = `Needs ${describeResults(minGrade.system, grades)}, a strength of ${formatScale(minimum)}`;
   if (scale === null) return { state: 'needed', text: `${needs}. Add grades to check it` };

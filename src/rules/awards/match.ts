@@ -48,6 +48,12 @@ function conclude({
   return { status: 'matched', reason: `${nationality.text}. ${destination.text}` };
 }
 
+/** The student would match it by applying somewhere else. */
+export const failsOnlyOnPlace = ({ status, conditions }: AwardMatch): boolean =>
+  status === 'notMatched' &&
+  conditions.nationality.state !== 'failed' &&
+  conditions.grades.state !== 'failed';
+
 export function matchAward(
   award: Award,
   student: Student,

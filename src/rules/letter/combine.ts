@@ -16,17 +16,16 @@ type Item = Entry & { yearly: number | null };
 
 const sumOf = (items: Item[]) => items.reduce((sum, { yearly }) => sum + (yearly ?? NaN), 0);
 
-/** Drops a subtotal, and any sentence that says again what the letter has already said. */
+function withoutSubtotal(items: Item[]): Item[] {
+  const half = sumOf(items) / 2;
+  return items.filter(
+    ({ yearly, label }) => items.length < 3 || yearly !== half || !GROUP_NAME.test(label),
+  );
+}
+
+/** Drops any sentence that says again what the letter has already said. */
 function withoutRepeats(items: Item[]): Item[] {
-  const rows = items.filter(item => item.isInTable && item.period !== 'degree');
-  const subtotal =
-    rows.length > 2
-      ? rows.find(
-          ({ yearly }, index) =>
-            (index === 0 || index === rows.length - 1) && yearly === sumOf(rows) / 2,
-        )
-      : undefined;
-  const kept = rows.filter(row => row !== subtotal || !GROUP_NAME.test(row.label));
+  const kept = items.filter(item => item.isInTable && item.period !== 'degree');
   const rest =
     kept.length === 0
       ? [...items]
@@ -54,7 +53,9 @@ const preferring = (items: Item[], isBetter: (item: Item) => boolean) =>
 
 /** Several tuition rates are alternatives, so only one marked as the student's can be proposed. */
 function oneTuition(items: Item[]): Item[] {
-  const isPart = ({ label }: Item) => PART_OF_TUITION.test(label) || TERM_NAME.test(label);
+  const terms = new Set(items.flatMap(({ label }) => TERM_NAME.exec(label)?.[0] ?? []));
+  const isPart = ({ label }: Item) =>
+    PART_OF_TUITION.test(label) || (terms.size > 1 && TERM_NAME.test(label));
   const rates = items.filter(item => !isPart(item));
   const theirs = preferring(rates, ({ label }) => YOURS.test(label));
   const [rate, ...rivals] = preferring(
@@ -85,9 +86,8 @@ export function combine(
   const isWhole = parts.length > 0 && parts.every(({ value }) => value !== null);
   const counted =
     isWhole || totals.length !== 1 ? parts : totals.map(total => fromTotal(field, total, letter));
-  const distinct = withoutRepeats(
-    counted.map(entry => ({ ...entry, yearly: yearlyValue(entry, letter) })),
-  );
+  const priced = counted.map(entry => ({ ...entry, yearly: yearlyValue(entry, letter) }));
+  const distinct = withoutSubtotal(withoutRepeats(priced));
   const items = field === 'tuition' ? oneTuition(distinct) : distinct;
 
   const value = Math.round(sumOf(items) * 100) / 100;

@@ -8,15 +8,13 @@ import {
   type Period,
 } from './vocabulary';
 
-/** Lower case without accents, and with the usual misreadings of letters put right. */
+/** Lower case without accents, and with a 0 inside a word read as the o it must be. */
 export function simplify(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/([a-z]{2})0/g, '$1o')
-    .replace(/([a-z]{3})1/g, '$1l')
-    .replace(/ornm|omrn/g, 'omm');
+    .replace(/([a-z]{2})0/g, '$1o');
 }
 
 /** The field a label names. Its first phrase decides: a "fee for the scholarship fund" is a fee. */

@@ -13,7 +13,7 @@ const MARK = `(?<![A-Za-z])(?:${Object.values(CURRENCY_MARKS).join('|')}|\\$)`;
 
 // Text recognition mistakes 0 for O and 1 for l or I, and may put a space after a comma.
 const DIGIT = '[\\dOolI]';
-const NUMBER = `(?=[OolI,.]{0,3}\\d)${DIGIT}+(?:(?:[,.'’]|(?:,? | ,)(?=${DIGIT}{3}\\b))${DIGIT}+)*`;
+const NUMBER = `(?=[OolI,.]{0,3}\\d)${DIGIT}+(?:(?:[,.]|['’°]+|(?:,? | ,)(?=${DIGIT}{3}\\b))${DIGIT}+)*`;
 const MONEY = new RegExp(
   `(${MARK} ?\\$? {0,2}|\\bS|\\b)(${NUMBER})(?![\\w%]|[,.]\\d| %)(?:[.,/][-–]+)?( ?${MARK}(?![a-z]| ?\\d))?`,
   'g',
@@ -23,7 +23,21 @@ const GROUPED = /^\d{1,3}([,.'’ ]\d{2,3})*[,.'’ ]\d{3}([.,]\d\d)?$|^\d{3,}[.
 
 /** Anything smaller is a piece of a misread number. */
 const SMALLEST_AMOUNT = 10;
-const SCALE_WORD = /^ (lakh|lac|crore|million|thousand)/i;
+const SCALES: Record<string, number> = {
+  thousand: 1e3,
+  lakh: 1e5,
+  lac: 1e5,
+  million: 1e6,
+  crore: 1e7,
+};
+const SCALE_WORD = new RegExp(`^ (${Object.keys(SCALES).join('|')})s?\\b`, 'i');
+
+function valueOf(digits: string, textAfter: string): number | null {
+  const amount = parseAmount(digits);
+  if (amount === null) return null;
+  const value = amount * (SCALES[SCALE_WORD.exec(textAfter)?.[1]?.toLowerCase() ?? ''] ?? 1);
+  return value > 0 && value < SMALLEST_AMOUNT ? null : value;
+}
 
 /** What may stand around a number in a column of amounts: signs, brackets or a misread currency. */
 const ONLY_TRIMMINGS = /^\W*([A-Z]{2,3}|S)?\W*$/;
@@ -32,17 +46,17 @@ const ONLY_TRIMMINGS = /^\W*([A-Z]{2,3}|S)?\W*$/;
 export function findMentions(text: string): Mention[] {
   return [...text.matchAll(MONEY)].flatMap(
     ({ 0: whole, 1: before, 2: number = '', 3: after, index: start }) => {
-      const digits = number.replace(/[Oo]/g, '0').replace(/[lI]/g, '1').replace(/, | ,/g, ',');
+      const digits = number
+        .replace(/[Oo]/g, '0')
+        .replace(/[lI]/g, '1')
+        .replace(/, | ,/g, ',')
+        .replace(/['’°]+/g, "'");
       const hasMark = !!after || (before === 'S' ? GROUPED.test(digits) : !!before);
       const isWholeCell =
         ONLY_TRIMMINGS.test(text.replace(whole, '')) &&
         (GROUPED.test(digits) || /^\d{1,3}$/.test(whole));
-      const value = parseAmount(digits);
-      const isFragment = value !== null && value > 0 && value < SMALLEST_AMOUNT;
       const end = start + whole.length;
-      return hasMark || isWholeCell
-        ? { value: isFragment || SCALE_WORD.test(text.slice(end)) ? null : value, start, end }
-        : [];
+      return hasMark || isWholeCell ? { value: valueOf(digits, text.slice(end)), start, end } : [];
     },
   );
 }

@@ -34,7 +34,7 @@ function subjectOf(lead: string): string {
 
 /** "Tuition is $900" names its amount first; "$900 for tuition" names it afterwards. */
 function labelOf(subject: string, tail: string): string {
-  const [thought = ''] = tail.split(NEW_THOUGHT);
+  const [thought = ''] = tail.replace(/^\W+(?=not )/, ' ').split(NEW_THOUGHT);
   const isNamedFirst = fieldNamedBy(subject) && !/\b(an?|the|your) $/.test(subject);
   if (isNamedFirst || LEFT_OUT.test(`${subject} ${thought}`)) return `${subject} (${thought})`;
   return nearestWordsOf(tail);
@@ -96,6 +96,8 @@ function readSentence(line: string, opening: string): Entry[] {
         : previous?.period !== 'year';
     if (previous && isBare && couldRestate && entry.period === 'year') {
       entries[entries.length - 1] = { ...entry, label: previous.label.replace(/total\w*/, '') };
+    } else if (previous && isBare && /^ for [\w -]{2,20} students/.test(tail)) {
+      entries.push({ ...previous, value });
     } else {
       entries.push(entry);
     }

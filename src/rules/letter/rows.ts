@@ -6,7 +6,7 @@ export type Row = Cell[];
 
 /** One recognised line may hold several columns, parted by runs of spaces or by leader dots. */
 function splitAtGaps(cell: Cell): Cell[] {
-  const text = cell.text.replace(/\.{4,}[^\s\d$£€¥₹]*|\t|\|/g, leader =>
+  const text = cell.text.replace(/(\. ?){3,}\.[^\s\d$£€¥₹]*|\t|\|/g, leader =>
     ' '.repeat(Math.max(leader.length, 3)),
   );
   const letterWidth = (cell.right - cell.left) / text.length;

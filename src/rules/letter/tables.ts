@@ -3,7 +3,7 @@ import type { Entry } from './entry';
 import { fieldNamedBy, periodNamedBy, simplify } from './meaning';
 import { findMentions } from './mentions';
 import { textOf, type Row } from './rows';
-import { CHOICE_COLUMN, FIRST_YEAR, YOURS } from './vocabulary';
+import { CHOICE_COLUMN, FIRST_YEAR, GROUP_NAME, NEVER_AID, TERM_NAME, YOURS } from './vocabulary';
 
 /** A lone line of up to this many characters is a title, such as "Charges per semester". */
 const LONGEST_TITLE = 48;
@@ -35,15 +35,24 @@ function runsOf(row: Row): Run[] {
   return runs;
 }
 
-/** A label is to the left of its amounts, or else to their right, or else above them as on a form. */
-function labelled(runs: Run[], rowAbove: Row): Run[] {
+/** A row of bare amounts has its captions above it, as on a form, or below. The first shows which. */
+function captionSideOf(rows: Row[]): -1 | 1 {
+  const first = rows.findIndex(
+    row =>
+      row.length > 1 && !/[a-z]{2}/.test(textOf(row)) && runsOf(row).every(({ label }) => !label),
+  );
+  return rows[first - 1]?.some(({ text }) => fieldNamedBy(simplify(text))) ? -1 : 1;
+}
+
+/** A label is to the left of its amounts, or else to their right, or else in the captions. */
+function labelled(runs: Run[], captions: Row): Run[] {
   const wordsAfter = runs.find(({ amounts }) => amounts.length === 0)?.label ?? '';
   return runs
     .filter(({ amounts }) => amounts.length > 0)
     .flatMap(({ label, amounts }) =>
       label || wordsAfter
         ? { label: `${label} (${wordsAfter})`, amounts }
-        : amounts.map(cell => ({ label: textOver(cell, rowAbove), amounts: [cell] })),
+        : amounts.map(cell => ({ label: textOver(cell, captions), amounts: [cell] })),
     );
 }
 
@@ -53,6 +62,18 @@ function acrossFields(run: Run, headings: Row, aboutYou: string): Run[] {
   const columns = run.amounts.map(cell => ({ label: textOver(cell, headings), amounts: [cell] }));
   if (columns.filter(({ label }) => fieldNamedBy(label)).length < 2) return [run];
   return FIRST_YEAR.test(run.label) || isNamedIn(aboutYou, run.label) ? columns : [];
+}
+
+/**
+ * What a title adds to a label: the term it is for; that an unnamed row under "Grants" is one; or
+ * that under "Tuition" the row "International student" is the tuition, if the student is one.
+ */
+function underTitle(label: string, title: string, aboutYou: string): string {
+  if (fieldNamedBy(label)) return `${label} ${TERM_NAME.exec(title)?.[0] ?? ''}`.trim();
+  if (CHOICE_COLUMN.test(label) && isNamedIn(aboutYou, label)) return title;
+  return fieldNamedBy(title) === 'grant' && GROUP_NAME.test(title) && !NEVER_AID.test(label)
+    ? `grant ${label}`
+    : label;
 }
 
 /** The simplified title that a row without amounts gives to the rows under it. */
@@ -67,26 +88,25 @@ function titleOf(row: Row, titleSoFar: string): string {
 export function readTables(rows: Row[]): Entry[] {
   const personalLines = rows.map(row => simplify(textOf(row))).filter(line => YOURS.test(line));
   const aboutYou = ` ${[...new Set(personalLines)].join(' ')} `.replace(/\W+/g, ' ');
+  const captionSide = captionSideOf(rows);
   const entries: Entry[] = [];
   let headings: Row = [];
   let title = '';
 
   rows.forEach((row, index) => {
-    const runs = row.length > 1 ? labelled(runsOf(row), rows[index - 1] ?? []) : [];
+    const runs = row.length > 1 ? labelled(runsOf(row), rows[index + captionSide] ?? []) : [];
     if (runs.length === 0) {
       title = titleOf(row, title);
       if (row.length > 1) headings = row;
     }
     for (const run of runs.flatMap(each => acrossFields(each, headings, aboutYou))) {
-      // Under "Tuition", the row "International student" counts if the letter says you are one.
-      const isYourCategory =
-        !fieldNamedBy(run.label) && CHOICE_COLUMN.test(run.label) && isNamedIn(aboutYou, run.label);
-      const label = isYourCategory ? title : run.label;
+      const label = underTitle(run.label, title, aboutYou);
+      const ownPeriod = run.amounts.length === 1 ? periodNamedBy(label) : null;
       const { value, period } = readColumns(run.amounts, headings, aboutYou);
       entries.push({
         label,
         value,
-        period: period ?? periodNamedBy(label) ?? periodNamedBy(title),
+        period: ownPeriod ?? period ?? periodNamedBy(title),
         isInTable: true,
         line: textOf(row),
       });

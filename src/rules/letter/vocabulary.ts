@@ -3,9 +3,13 @@ import type { LetterField } from '../../types/letter';
 // Every word the reader knows, in English, German, French and Dutch. Patterns are matched against
 // text from `simplify`: lower case, with no accents. Each must start a word.
 
-/** Text recognition mixes up i and l, so inside a word either will do. */
-const anyOf = (...patterns: string[]) =>
-  new RegExp(`\\b(?:${patterns.join('|').replace(/(?<=[a-z]{2})[il]/g, '[il]')})`);
+/** Text recognition mixes up i with l, and m with rn, so inside a word either will do. */
+const anyOf = (...patterns: string[]) => {
+  const forgiving = patterns
+    .join('|')
+    .replace(/(?<=[a-z]{2})[ilm]/g, letter => (letter === 'm' ? '(?:m|rn)' : '[il1]'));
+  return new RegExp(`\\b(?:${forgiving})`);
+};
 
 /** In order of precedence: a "tuition fee loan" is a loan, and a "housing grant" is a grant. */
 export const FIELD_WORDS: [LetterField, RegExp][] = [
@@ -36,7 +40,7 @@ export const FIELD_WORDS: [LetterField, RegExp][] = [
     anyOf(
       'scho?l(?!$)',
       'sch\\b',
-      'grants?\\b',
+      'gra?nts?\\b',
       'bursar(y|ies)',
       'waiver',
       'remission',
@@ -121,7 +125,7 @@ export const LEFT_OUT = anyOf(
   'once( only|\\W*$)',
   'permit',
   '(paid|payable|charged) once',
-  '(admission|application|enrol+ment|matriculation|acceptance|entrance|orientation|visa|late) (fee|charge)',
+  '(admission|application|audition|origination|enrol+ment|matriculation|acceptance|entrance|orientation|visa|late) (fee|charge)',
   'refundable',
   'pre.?pa(id|y)',
   'advance',
@@ -167,7 +171,11 @@ export const LEFT_OUT = anyOf(
   'leav(es|ing)',
   'after (\\w+ ){0,3}(loan|subsidy|remission|grant|scholarship|aid|waiver|discount|reduction|award)',
   // Not this student's, or not yet.
-  'not (appl|eligible|awarded|offered)',
+  'not (appl|eligible|awarded|offered|selected|charged)',
+  'unsuccessful',
+  'median',
+  'average',
+  'niet',
   'declined',
   'cancelled',
   'if you (?!accept|enrol|join)',
@@ -212,7 +220,7 @@ export const NEVER_AID = anyOf(
   'due',
   'ow(e|ing)',
   'price',
-  'need',
+  '(remaining|unmet|financial|demonstrated) need',
   'share',
   'index',
   'budget',
@@ -223,6 +231,7 @@ export const NEVER_AID = anyOf(
   'travel',
   'personal',
   'pocket',
+  'line \\w\\b',
   'left',
   '(the )?year',
   'dependent',
@@ -264,6 +273,7 @@ export const YOURS = anyOf(
 /** Column headings that offer alternatives. */
 export const CHOICE_COLUMN = anyOf(
   'resident',
+  'commut',
   'campus',
   'state',
   'home',
@@ -303,7 +313,8 @@ export const TERM_NAME = anyOf(
   '(first|second|third|1st|2nd|3rd) (sem|term|half|instal)',
 );
 
-const EACH = '(per|a|an|each|every|one|pro|par|im|je) (academic |school )?';
+const EACH =
+  '(per|a|an|each|each of (the |your )?\\w+|every|one|pro|par|im|je) (academic |school )?';
 const period = (unit: string, ...others: string[]) =>
   new RegExp(`((\\b${EACH}|/ ?)(${unit})\\b|\\b(${others.join('|')}))`);
 

@@ -1,31 +1,11 @@
-import { findUniversity } from '../../data/universities';
-import { formatDay } from '../../rules/days';
 import { isPlanned } from '../../rules/deadlines/order';
 import type { Deadline } from '../../types/saved';
-import type { Reminder } from '../../types/services';
-import { dotted } from '../../utils/words';
-import type { State } from '../reducer';
-import { selectReminderTimes } from '../selectors/deadlines';
+import { selectReminders } from '../selectors/deadlines';
 import { clockRead } from '../slices/clock';
 import { deadlineSaved } from '../slices/deadlines';
 import { remindersSynced } from '../slices/reminders';
 import { settingsChanged } from '../slices/settings';
 import type { Thunk } from '../thunk';
-
-function remindersFor(state: State): Reminder[] {
-  const times = selectReminderTimes(state);
-  return state.deadlines.flatMap(({ id, title, due, universityId }) => {
-    const at = times.get(id);
-    return at
-      ? {
-          deadlineId: id,
-          at,
-          title,
-          body: dotted(`Due ${formatDay(due)}`, findUniversity(universityId)?.name),
-        }
-      : [];
-  });
-}
 
 /** The one step that brings the phone's notifications in line with the deadlines. */
 export const syncReminders =
@@ -36,7 +16,7 @@ export const syncReminders =
         const access = await reminders.checkAccess();
         dispatch(clockRead(Date.now()));
         const shouldRing = access === 'granted' && getState().settings.remindersEnabled;
-        await reminders.replaceAll(shouldRing ? remindersFor(getState()) : []);
+        await reminders.replaceAll(shouldRing ? selectReminders(getState()) : []);
         dispatch(remindersSynced(access));
       } catch {
         dispatch(remindersSynced('failed'));
