@@ -1,4 +1,4 @@
-import type { Entry } from './entry';
+import { sumOf, type Entry } from './entry';
 import { periodNamedBy, simplify } from './meaning';
 import type { Row } from './rows';
 import type { Cell } from './straighten';
@@ -22,9 +22,9 @@ export function textOver(cell: Cell, row: Row): string {
 export const isNamedIn = (text: string, name: string) =>
   text.includes(` ${name.replace(/\W+/g, ' ').trim()} `);
 
-const sumOf = (columns: Column[]) => columns.reduce((sum, { value }) => sum + (value ?? NaN), 0);
-
-/** Columns that split up time: a year beside a term, the terms alone, or the terms and their total. */
+/**
+ * Columns that split up time: a year beside a term, the terms alone, or the terms and their total.
+ */
 function readPeriods(columns: Column[]): Reading | undefined {
   const yearly = columns.filter(
     ({ heading, period }) => period === 'year' || FIRST_YEAR.test(heading),
@@ -33,6 +33,9 @@ function readPeriods(columns: Column[]): Reading | undefined {
 
   const terms = columns.filter(({ heading }) => TERM_NAME.test(heading));
   if (terms.length === columns.length) return { value: sumOf(terms) || null, period: 'year' };
+
+  const spansYears = columns.filter(({ heading }) => /\byear\b/.test(heading)).length > 1;
+  if (spansYears) return undefined;
 
   const last = columns.at(-1);
   const endsInSum =
@@ -54,7 +57,9 @@ function readChoices(columns: Column[], aboutYou: string): Reading | undefined {
   return isSameForAll ? first : undefined;
 }
 
-/** Picks the student's amount out of those on one row. `aboutYou` is what the letter says of them. */
+/**
+ * Picks the student's amount out of those on one row. `aboutYou` is what the letter says of them.
+ */
 export function readColumns(cells: AmountCell[], headings: Row, aboutYou: string): Reading {
   const columns = cells
     .map(cell => {

@@ -12,3 +12,7 @@ export interface Entry {
   /** The row or sentence as it was read. */
   line: string;
 }
+
+/** NaN if any value is unknown. */
+export const sumOf = (parts: Pick<Entry, 'value'>[]): number =>
+  parts.reduce((sum, { value }) => sum + (value ?? NaN), 0);

@@ -42,7 +42,9 @@ export function periodNamedBy(text: string): Period | null {
 
 const COUNT = `\\b([2-9]|[1-5]\\d|${Object.keys(NUMBER_WORDS).join('|')})[ -](?:equal |academic |regular )?`;
 
-/** How many of a unit some text speaks of, as in "two semesters". Null unless it gives one answer. */
+/**
+ * How many of a unit some text speaks of, as in "two semesters". Null unless it gives one answer.
+ */
 export function countIn(text: string, unit: keyof typeof UNITS): number | null {
   const found = [...text.matchAll(new RegExp(`${COUNT}(?:${UNITS[unit]})(?:ly)?\\b`, 'g'))];
   const [count, otherCount] = new Set(

@@ -42,7 +42,10 @@ const middleAt = (slope: number, { left, top, width, height }: Frame) =>
 const isBeside = (a: Frame, b: Frame) =>
   a.left > b.left + b.width / 2 && b.left + b.width < a.left + a.width / 2;
 
-/** How well a slope brings lines level that sit side by side. Levelling stacked lines counts against it. */
+/**
+ * How well a slope brings lines level that sit side by side. Levelling stacked lines counts against
+ * it.
+ */
 function alignmentAt(slope: number, lines: FramedLine[], tolerance: number): number {
   const placed = lines
     .map(({ frame }) => ({ frame, middle: middleAt(slope, frame) }))

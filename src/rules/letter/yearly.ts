@@ -3,7 +3,9 @@ import { countIn, simplify } from './meaning';
 
 const MOST_IN_A_YEAR = { week: 52, month: 12, term: 4 };
 
-/** An entry's amount for one year. Null unless the letter says how many of its periods there are. */
+/**
+ * An entry's amount for one year. Null unless the letter says how many of its periods there are.
+ */
 export function yearlyValue({ value, period, line }: Entry, letter: string): number | null {
   if (value === null || period === 'credit') return null;
   if (period === null || period === 'year') return value;
