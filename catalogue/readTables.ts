@@ -10,7 +10,10 @@ import {
   visaRow,
 } from './rows';
 
-/** Reads and checks every table in a folder, leaving out the Japanese programmes that do not qualify. */
+/**
+ * Reads and checks every table in a folder, leaving out the Japanese programmes that do not
+ * qualify.
+ */
 export function readTables(folder: string) {
   const file = (name: string) => join(folder, `${name}.csv`);
 

@@ -7,7 +7,10 @@ const withoutPush: ConfigPlugin = config =>
     return mod;
   });
 
-/** expo-image-picker will not open the camera without this before Android 10, and has no use for it after. */
+/**
+ * expo-image-picker will not open the camera without this before Android 10, and has no use for it
+ * after.
+ */
 const withStorageOnOldAndroidOnly: ConfigPlugin = config =>
   withAndroidManifest(config, mod => {
     for (const { $: attributes } of mod.modResults.manifest['uses-permission'] ?? []) {

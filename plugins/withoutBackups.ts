@@ -24,7 +24,9 @@ ${EXCLUDE_EVERYTHING}
 </data-extraction-rules>
 `;
 
-/** From Android 12, `allowBackup: false` no longer stops a transfer to a new phone. These rules do. */
+/**
+ * From Android 12, `allowBackup: false` no longer stops a transfer to a new phone. These rules do.
+ */
 const withExtractionRules: ConfigPlugin = config =>
   withDangerousMod(config, [
     'android',

@@ -26,6 +26,6 @@ export function shortNamer(
     const partOfName = free.find(text => ` ${university.name} `.includes(` ${text} `));
     if (partOfName) return partOfName;
     const mainAlias = free.find(text => text === university.aliases[0]);
-return university.name.length <= LONGEST ? university.name : (mainAlias ?? university.name);
+    return university.name.length <= LONGEST ? university.name : (mainAlias ?? university.name);
   };
 }

@@ -1,7 +1,9 @@
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import type { CrashReporter } from '../types/services';
 
-/** A library's message may quote what the user typed, so only the error's kind and frames are kept. */
+/**
+ * A library's message may quote what the user typed, so only the error's kind and frames are kept.
+ */
 function withoutMessage(error: unknown): Error {
   const bare = new Error('Message withheld');
   if (error instanceof Error) {

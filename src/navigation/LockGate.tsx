@@ -6,7 +6,10 @@ import { useAppSelector } from '../hooks/store';
 import { LockScreen } from '../screens/LockScreen';
 import { selectIsConcealed, selectIsLocked } from '../store/selectors/lock';
 
-/** Hides the app from sight, touch and screen readers but keeps it mounted, so a half-filled form survives. */
+/**
+ * Hides the app from sight, touch and screen readers but keeps it mounted, so a half-filled form
+ * survives.
+ */
 export function LockGate({ children }: { children: ReactNode }) {
   const { hideFromAppSwitcher, crashReporter } = useServices();
   const isLockOn = useAppSelector(state => state.settings.lockEnabled);

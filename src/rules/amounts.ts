@@ -40,7 +40,9 @@ export function readAmount(text: string): AmountReading {
   return { value };
 }
 
-/** The amount, or null if the text is blank, negative, too large or unreadable. Never a guessed 0. */
+/**
+ * The amount, or null if the text is blank, negative, too large or unreadable. Never a guessed 0.
+ */
 export function parseAmount(text: string): number | null {
   const reading = readAmount(text);
   return 'value' in reading ? reading.value : null;

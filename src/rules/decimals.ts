@@ -2,7 +2,9 @@
 export const toHalfWidth = (text: string): string =>
   text.replace(/[\uff01-\uffee]/g, character => character.normalize('NFKC'));
 
-/** Reads a grade, a score or an exchange rate, where a comma or a point is always the decimal mark. */
+/**
+ * Reads a grade, a score or an exchange rate, where a comma or a point is always the decimal mark.
+ */
 export function parseDecimal(text: string): number | null {
   const plain = toHalfWidth(text).trim().replace(',', '.');
   return /^(\d{1,15}(\.\d*)?|\.\d+)$/.test(plain) ? Number(plain) : null;

@@ -30,7 +30,9 @@ function rateFor({ country, region }: University, student: Student): TuitionRate
   return PAYS_EU_RATE[country]?.includes(nationality) ? 'tuitionEu' : 'tuitionIntl';
 }
 
-/** The UK and Ireland set fees by residence, so their own nationals abroad may pay as foreigners. */
+/**
+ * The UK and Ireland set fees by residence, so their own nationals abroad may pay as foreigners.
+ */
 function mayLoseHomeRate({ country }: University, { nationality, residence }: Student): boolean {
   const livesAbroad = residence !== null && residence !== country;
   return (country === 'GB' || country === 'IE') && nationality === country && livesAbroad;

@@ -3,7 +3,7 @@ import { Button, EmptyState, Screen } from '../components/ui';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (
-    <Screen hasWash footer={<Button label="Back to the start" onPress={resetErrorBoundary} />}>
+    <Screen footer={<Button label="Back to the start" onPress={resetErrorBoundary} />}>
       <EmptyState
         icon="construct"
         title="Something went wrong"

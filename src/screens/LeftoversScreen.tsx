@@ -18,7 +18,7 @@ export function LeftoversScreen() {
     </>
   );
   return (
-    <Screen hasWash footer={footer}>
+    <Screen footer={footer}>
       <EmptyState
         icon="alert-circle"
         title="Not everything was deleted"

@@ -23,7 +23,7 @@ export function RecoveryScreen({ onReload }: { onReload(): void }) {
   );
 
   return (
-    <Screen hasWash footer={footer}>
+    <Screen footer={footer}>
       <EmptyState
         icon="alert-circle"
         title="We could not open your saved data"

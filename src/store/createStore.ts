@@ -7,6 +7,7 @@ import { reducer, type State } from './reducer';
 import { reminderListener } from './reminderListener';
 import { writeFailed, writeSucceeded } from './slices/storage';
 import type { Dispatch, ThunkServices } from './thunk';
+import { removePickerCopies } from './thunks/documents';
 
 /** Makes the store and starts reading the saved data into it. */
 export function createStore(services: Services): Store<State> & { dispatch: Dispatch } {
@@ -29,5 +30,7 @@ export function createStore(services: Services): Store<State> & { dispatch: Disp
       }).prepend(reminderListener()),
   });
   const persistor = persistStore(store);
+  // The app may have been closed in the middle of a scan or an import.
+  store.dispatch(removePickerCopies());
   return store;
 }

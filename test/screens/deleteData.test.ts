@@ -14,8 +14,8 @@ beforeEach(async () => {
   });
   Object.assign(phone.reminders, { access: 'granted', delivered: ['An earlier reminder'] });
   phone.vault.files.add('letter.pdf');
-  phone.pickers.copies.add('file:///cache/old.jpg');
   await launchOn(phone);
+  phone.pickers.copies.add('file:///cache/old.jpg');
 });
 
 async function deleteAll() {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { storedOn } from '../fakes/fakePhone';
-import { choose, control, field, launch, openTab, tap, type } from '../support/drive';
+import { choose, control, field, launch, openTab, restart, tap, type } from '../support/drive';
 
 const LETTER = ['Tuition fee    £26,000', 'Merit Scholarship    £4,000'].map(text => ({ text }));
 let phone;
@@ -64,6 +64,12 @@ test('the picture is deleted unless it is kept', async () => {
 test('leaving in mid-scan deletes the picture too', async () => {
   await tap('Scan');
   await tap('Back');
+  expect(phone.pickers.copies.size).toBe(0);
+});
+
+test('a picture left by an app that was killed goes at the next launch', async () => {
+  phone.pickers.copies.add('file:///cache/left.jpg');
+  await restart(phone);
   expect(phone.pickers.copies.size).toBe(0);
 });
 

@@ -37,7 +37,7 @@ test('the hint opens Explore on the missing pool, without an earlier search', as
 });
 
 test('a removal can be undone', async () => {
-  await tap('Remove Waseda University');
+  await tap('Take Waseda University off the shortlist');
   expect(control('Match: 1', 'img')).toBeVisible();
 
   await tap('Undo');

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-// Jest has no native views. These are the libraries' own test doubles, and sizes for those that measure.
+// Jest has no native views. These are the libraries' own test doubles, and sizes for those
+// that measure.
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

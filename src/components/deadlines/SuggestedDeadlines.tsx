@@ -1,4 +1,3 @@
-import { SPACE } from '../../constants/theme';
 import { useServices } from '../../context/services';
 import { suggestDeadlines, type SuggestedDeadline } from '../../data/publishedDeadlines';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -7,7 +6,7 @@ import { selectToday } from '../../store/selectors/clock';
 import { selectDeadlines } from '../../store/selectors/deadlines';
 import { selectShortlist } from '../../store/selectors/listings';
 import { saveDeadline } from '../../store/thunks/reminders';
-import { Chip, Inline, Rest, RowCard, Ruled, Section } from '../ui';
+import { Chip, RowCard, Section, WithControl } from '../ui';
 import { PublishedDeadlineRow } from './PublishedDeadlineRow';
 
 export function SuggestedDeadlines() {
@@ -39,19 +38,18 @@ export function SuggestedDeadlines() {
         {suggestions.map(suggestion => {
           const { university, title, due } = suggestion;
           return (
-            <Inline key={`${university.id} ${title} ${due}`} gap="none" align="stretch">
-              <Rest>
-                <PublishedDeadlineRow deadline={suggestion} owner={university.shortName} />
-              </Rest>
-              <Ruled style={{ justifyContent: 'center', paddingLeft: SPACE.sm }}>
+            <WithControl
+              key={`${university.id} ${title} ${due}`}
+              control={
                 <Chip
                   label="Add"
                   spokenLabel={`Add ${title} for ${university.shortName}`}
                   isOn
                   onPress={() => add(suggestion)}
                 />
-              </Ruled>
-            </Inline>
+              }>
+              <PublishedDeadlineRow deadline={suggestion} owner={university.shortName} />
+            </WithControl>
           );
         })}
       </RowCard>

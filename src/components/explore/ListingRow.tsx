@@ -15,6 +15,8 @@ interface ListingRowProps {
   listing: Listing;
   /** Its range of rates runs past the tuition ceiling. */
   hasHigherRates: boolean;
+  /** The list is sorted by acceptance rate, so each row gives its own. */
+  showsAcceptance: boolean;
   /** It is the one open beside the list, on a tablet. */
   isOpen: boolean;
   onOpen(id: string): void;
@@ -23,6 +25,7 @@ interface ListingRowProps {
 export const ListingRow = memo(function ListingRow({
   listing,
   hasHigherRates,
+  showsAcceptance,
   isOpen,
   onOpen,
 }: ListingRowProps) {
@@ -38,6 +41,8 @@ export const ListingRow = memo(function ListingRow({
       `${FIELD_LABELS[tuition.beside.rate]}: ${describeFigure(tuition.beside.figure)}`,
     tuition.rate === 'tuitionInState' && FIELD_LABELS.tuitionInState,
     hasHigherRates && 'Some rates are higher',
+    showsAcceptance &&
+      `${FIELD_LABELS.acceptanceRate}: ${describeFigure(university.acceptanceRate)}`,
   );
   const align = isLargeText ? 'left' : 'right';
 

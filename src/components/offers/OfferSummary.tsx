@@ -55,7 +55,9 @@ export function OfferFlags({ priced }: { priced: PricedOffer }) {
   );
 }
 
-/** An offer's net cost with its bar and every flag that qualifies it. Nothing here can be tapped. */
+/**
+ * An offer's net cost with its bar and every flag that qualifies it. Nothing here can be tapped.
+ */
 export function OfferSummary({ priced, compared }: ComparedOfferProps) {
   const { yearlyBudget } = useAppSelector(selectProfile);
   const converter = useAppSelector(selectConverter);

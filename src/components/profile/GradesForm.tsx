@@ -43,7 +43,9 @@ export function GradesForm(frame: FormFrame) {
   const systemId = useWatch({ control, name: 'gradingSystem' });
   const setAside = useRef(new Map<GradingSystemId | null, SubjectGrade[]>());
 
-  /** One system's grades mean nothing in another, so they wait in case the student switches back. */
+  /**
+   * One system's grades mean nothing in another, so they wait in case the student switches back.
+   */
   function switchGrades(newSystemId: GradingSystemId) {
     setAside.current.set(systemId, form.getValues('grades'));
     rows.replace(gradeRows(newSystemId, setAside.current.get(newSystemId)));

@@ -1,4 +1,5 @@
 import { RADIUS, SPACE, type Ink } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
 import { themedStyles } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -24,13 +25,14 @@ const INKS = {
 
 export function Button({ label, kind = 'primary', icon, disabled, onPress }: ButtonProps) {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   return (
     <Tappable
       label={label}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.button, styles[kind]]}>
-      {icon && <Icon name={icon} ink={INKS[kind]} />}
+      {icon && !isLargeText && <Icon name={icon} ink={INKS[kind]} />}
       <Text preset="button" ink={INKS[kind]} align="center">
         {label}
       </Text>
@@ -77,12 +79,12 @@ export function IconButton({
 
 const useStyles = themedStyles(palette => ({
   button: {
-    flexGrow: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    padding: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.control,
   },
   primary: { backgroundColor: palette.solid },

@@ -25,7 +25,7 @@ export function ConfirmDialog({
   return (
     <Overlay label={title} position="center" onClose={onCancel}>
       <Card style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.contents}>
+        <ScrollView style={styles.scroller} contentContainerStyle={styles.contents}>
           <Heading align="center">{title}</Heading>
           <Text ink="muted" align="center" style={styles.message}>
             {message}
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     padding: SPACE.page,
   },
+  scroller: { flexGrow: 0 },
   contents: { gap: SPACE.sm },
   message: { marginBottom: SPACE.md },
 });

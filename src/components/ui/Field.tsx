@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { RADIUS, SPACE, type Palette } from '../../constants/theme';
 import { Icon } from './Icon';
 import { Column, Inline } from './Layout';
 import { Meta, Text } from './Text';
@@ -8,6 +9,18 @@ export interface FieldProps {
   hint?: string;
   error?: string;
 }
+
+/** The outline that text boxes and dropdowns share. */
+export const boxStyles = (palette: Palette) => ({
+  box: {
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.inputBorder,
+    backgroundColor: palette.card,
+  },
+  invalid: { borderColor: palette.accent },
+});
 
 /** A control with its label above it and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {

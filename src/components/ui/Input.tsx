@@ -5,7 +5,7 @@ import { TEXT_PRESETS } from '../../constants/typography';
 import { themedStyles, usePalette } from '../../hooks/useTheme';
 import { currencySymbol } from '../../rules/currencies';
 import { IconButton } from './Button';
-import { Field, type FieldProps } from './Field';
+import { boxStyles, Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
@@ -110,13 +110,7 @@ export function SearchBox(props: SearchBoxProps) {
 }
 
 const useStyles = themedStyles(palette => ({
-  box: {
-    paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: palette.inputBorder,
-    backgroundColor: palette.card,
-  },
+  ...boxStyles(palette),
   search: {
     gap: SPACE.sm,
     paddingRight: 0,
@@ -125,7 +119,6 @@ const useStyles = themedStyles(palette => ({
     boxShadow: SHADOW.card,
   },
   focused: { borderColor: palette.text },
-  invalid: { borderColor: palette.accent },
   text: {
     flex: 1,
     minWidth: TOUCH_TARGET,

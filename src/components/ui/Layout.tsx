@@ -50,7 +50,7 @@ export const Rest = ({ gap = 'none', style, ...props }: LayoutProps) => (
 /** Two buttons sharing a line equally, or stacked when the text is large. */
 export function Pair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
   return (
-    <Spread gap="sm" align="stretch">
+    <Spread gap="sm">
       <Fill>{first}</Fill>
       <Fill>{second}</Fill>
     </Spread>

@@ -12,7 +12,9 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The dimmed layer under a sheet or dialog. A native modal would draw above the lock, so it hides. */
+/**
+ * The dimmed layer under a sheet or dialog. A native modal would draw above the lock, so it hides.
+ */
 export function Overlay({ label, position, onClose, children }: OverlayProps) {
   const { scrim } = usePalette();
   if (useAppSelector(selectIsConcealed)) return null;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Ink } from '../../constants/theme';
+import { SPACE, type Ink } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { spoken } from '../../utils/words';
 import { Badge, type BadgeProps } from './Badge';
@@ -19,7 +19,7 @@ interface RowProps {
   leading?: ReactNode;
   value?: string;
   badge?: BadgeProps | null;
-  trailingIcon?: IconName;
+  trailingIcon?: IconName | null;
   isExpanded?: boolean;
   onPress?(): void;
 }
@@ -54,7 +54,7 @@ export function Row({
             {badge && <Badge {...badge} />}
           </Spread>
         </Rest>
-        {onPress && !badge && <Icon name={trailingIcon} size={18} />}
+        {onPress && !badge && trailingIcon && <Icon name={trailingIcon} size={18} />}
       </Inline>
     </Ruled>
   );
@@ -66,6 +66,18 @@ export function Row({
       onPress={() => onPress()}>
       {contents}
     </Tappable>
+  );
+}
+
+/** A row with a second control beside it. One nested inside would be lost to screen readers. */
+export function WithControl({ control, children }: { control: ReactNode; children: ReactNode }) {
+  return (
+    <Inline gap="none" align="stretch">
+      <Rest>{children}</Rest>
+      <Ruled style={{ justifyContent: 'center', paddingVertical: 0, paddingLeft: SPACE.xs }}>
+        {control}
+      </Ruled>
+    </Inline>
   );
 }
 

@@ -9,7 +9,7 @@ import { themedStyles, usePalette } from '../../hooks/useTheme';
 import { searchByName } from '../../rules/search/searchByName';
 import { selectIsConcealed } from '../../store/selectors/lock';
 import { once } from '../../utils/once';
-import { Field, type FieldProps } from './Field';
+import { boxStyles, Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { SearchBox } from './Input';
 import { Column } from './Layout';
@@ -140,14 +140,7 @@ export function SelectField<Value>({
 }
 
 const useStyles = themedStyles(palette => ({
-  box: {
-    paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: palette.inputBorder,
-    backgroundColor: palette.card,
-  },
-  invalid: { borderColor: palette.accent },
+  ...boxStyles(palette),
   value: { paddingVertical: 12.5 },
   // Pinned to the top half of the screen, where the keyboard cannot cover it.
   list: {

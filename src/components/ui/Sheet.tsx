@@ -28,7 +28,10 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           </Rest>
           <IconButton label="Close" icon="close" ink="muted" onPress={onClose} />
         </Inline>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.padded}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.contents}
+          contentContainerStyle={styles.padded}>
           {children}
         </ScrollView>
         {footer && <View style={[styles.padded, styles.footer]}>{footer}</View>}
@@ -48,6 +51,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   header: { paddingTop: SPACE.md, paddingLeft: SPACE.page, paddingRight: SPACE.sm },
+  contents: { flexGrow: 0 },
   padded: { gap: SPACE.sm, paddingHorizontal: SPACE.page },
   footer: { paddingTop: SPACE.md },
 }));

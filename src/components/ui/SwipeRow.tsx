@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
@@ -13,12 +14,15 @@ interface SwipeRowProps {
   children: ReactNode;
 }
 
-/** Swiping left shows a shortcut. The same action must also be reachable by tapping the row. */
+/** Swiping left shows a shortcut. The same action must also be reachable by tapping. */
 export function SwipeRow({ action, subject, children }: SwipeRowProps) {
   const styles = useStyles();
+  const [isSwiped, setIsSwiped] = useState(false);
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
         <Tappable
@@ -30,12 +34,13 @@ export function SwipeRow({ action, subject, children }: SwipeRowProps) {
           </Text>
         </Tappable>
       )}>
-      {children}
+      <View style={isSwiped && styles.inert}>{children}</View>
     </Swipeable>
   );
 }
 
 const useStyles = themedStyles(palette => ({
+  inert: { pointerEvents: 'none' },
   row: { backgroundColor: palette.card },
   action: {
     margin: SPACE.sm,

@@ -13,7 +13,10 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Every control is one of these, so each has a role, a label, a thumb-sized target and a pressed look. */
+/**
+ * Every control is one of these, so each has a role, a label, a thumb-sized target and a pressed
+ * look.
+ */
 export function Tappable({ label, role = 'button', style, ...props }: TappableProps) {
   return (
     <Pressable

@@ -14,7 +14,7 @@ import { FactRow } from '../figures/FactRow';
 import { FigureRow } from '../figures/FigureRow';
 import { Passage, RowCard, Section } from '../ui';
 import { fieldOf } from './namedFigures';
-import { PublishedRows } from './YearlyCostRows';
+import { PublishedRows } from './PublishedRows';
 
 const ESSAY_ADVICE =
   'Answer the question that is asked. Choose one or two things you really did, and say what they taught you. Write it yourself, then read it aloud and cut whatever anyone could have written.';

@@ -7,7 +7,8 @@ import { FigureRow } from '../figures/FigureRow';
 import { SourcedRow } from '../figures/SourcedRow';
 import { Meta, RowCard, Section, Text } from '../ui';
 import { fieldOf, tuitionOf } from './namedFigures';
-import { PublishedRows, YearlyCostRows } from './YearlyCostRows';
+import { PublishedRows } from './PublishedRows';
+import { YearlyCostRows } from './YearlyCostRows';
 import { YearlyTotal } from './YearlyTotal';
 
 const RATES: FigureField[] = [

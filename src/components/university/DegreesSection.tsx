@@ -8,7 +8,7 @@ import { Passage, RowCard, Section } from '../ui';
 import { MajorsList } from './MajorsList';
 import { NotPublished } from './NotPublished';
 import { ProgrammeCard } from './ProgrammeCard';
-import { PublishedRows } from './YearlyCostRows';
+import { PublishedRows } from './PublishedRows';
 
 export function DegreesSection({ listing: { university } }: { listing: Listing }) {
   const { website, subjects } = university;

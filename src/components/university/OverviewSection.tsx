@@ -7,8 +7,9 @@ import { FactRow } from '../figures/FactRow';
 import { FigureRow } from '../figures/FigureRow';
 import { Callout, RowCard, Section } from '../ui';
 import { fieldOf, RANKING_BODIES, worldRankOf } from './namedFigures';
+import { PublishedRows } from './PublishedRows';
 import { StandingCard } from './StandingCard';
-import { PublishedRows, YearlyCostRows } from './YearlyCostRows';
+import { YearlyCostRows } from './YearlyCostRows';
 
 export function OverviewSection({ listing }: { listing: Listing }) {
   const { university } = listing;

@@ -45,7 +45,9 @@ function ShortlistButton({ universityId }: { universityId: string }) {
   );
 }
 
-/** Everything about one university: a screen of its own on a phone, and beside the list on a tablet. */
+/**
+ * Everything about one university: a screen of its own on a phone, and beside the list on a tablet.
+ */
 export function UniversityPane({ listing, header }: { listing: Listing; header?: ReactNode }) {
   const dispatch = useAppDispatch();
   const [section, setSection] = useState<keyof typeof SECTIONS>('overview');

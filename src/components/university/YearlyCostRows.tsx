@@ -2,25 +2,11 @@ import { detailOf } from '../../data/details';
 import { useAppSelector } from '../../hooks/store';
 import type { Listing } from '../../rules/listing';
 import { selectStudent } from '../../store/selectors/student';
-import type { FigureField, University } from '../../types/university';
 import { FigureRow } from '../figures/FigureRow';
 import { fieldOf, livingCostOf, tuitionOf } from './namedFigures';
+import { PublishedRows } from './PublishedRows';
 
 const NOT_IN_TOTALS = { text: 'For reference, not in any total', ink: 'muted' } as const;
-
-/** Rows for those of the fields that the university publishes. For fields that most have no use for. */
-export function PublishedRows({
-  university,
-  fields,
-}: {
-  university: University;
-  fields: FigureField[];
-}) {
-  return fields
-    .map(field => fieldOf(university, field))
-    .filter(({ figure }) => figure)
-    .map(named => <FigureRow key={named.name} {...named} />);
-}
 
 /** What a year costs this student, with each near figure under its own name. */
 export function YearlyCostRows({ listing }: { listing: Listing }) {

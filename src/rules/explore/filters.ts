@@ -16,7 +16,9 @@ export const NO_FILTERS: Filters = { countries: [], pools: [], ceiling: null, su
 export const hasFilters = ({ countries, pools, ceiling, subject }: Filters): boolean =>
   countries.length > 0 || pools.length > 0 || ceiling !== null || subject !== null;
 
-/** One end of the student's tuition in the display currency. Null if unpublished or unconvertible. */
+/**
+ * One end of the student's tuition in the display currency. Null if unpublished or unconvertible.
+ */
 export function convertedTuition(
   { tuition }: Listing,
   converter: Converter,

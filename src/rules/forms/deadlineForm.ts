@@ -5,7 +5,9 @@ import { requiredPick } from './inputs';
 
 export const DEFAULT_REMINDER_DAYS = 7;
 
-/** A past date is refused only when it is being set, so that an overdue entry can still be edited. */
+/**
+ * A past date is refused only when it is being set, so that an overdue entry can still be edited.
+ */
 export const deadlineForm = (today: Day, savedDue: Day | undefined) =>
   deadlineSchema.omit({ id: true }).extend({
     title: z.string().trim().min(1, 'Say what is due.'),

@@ -19,7 +19,9 @@ export interface NetCost {
 export const missingParts = (offer: Offer): RequiredPart[] =>
   REQUIRED_PARTS.filter(part => offer[part] === null);
 
-/** The one place net cost is worked out: for the whole degree, or for its first `yearLimit` years. */
+/**
+ * The one place net cost is worked out: for the whole degree, or for its first `yearLimit` years.
+ */
 export function netCost(offer: Offer, yearLimit = offer.years): NetCost {
   const years = Math.min(offer.years, yearLimit);
   const eachYear = (offer.tuition ?? 0) + offer.fees + (offer.housing ?? 0) - offer.grant;

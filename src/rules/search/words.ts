@@ -13,7 +13,9 @@ export function wordsOf(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Whether a word starts with what was typed, but for one wrong, extra, missing or swapped letter. */
+/**
+ * Whether a word starts with what was typed, but for one wrong, extra, missing or swapped letter.
+ */
 export function startsWithOneSlip(word: string, typed: string): boolean {
   let at = 0;
   while (at < typed.length && word[at] === typed[at]) at += 1;

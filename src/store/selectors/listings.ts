@@ -6,7 +6,10 @@ import type { State } from '../reducer';
 import { selectOffers } from './offers';
 import { selectStudent } from './student';
 
-/** Every university as the student sees it, by id. Each keeps its identity until the profile changes. */
+/**
+ * Every university as the student sees it, by id. Each keeps its identity until the profile
+ * changes.
+ */
 export const selectListings = createSelector(
   [selectStudent],
   student =>
