@@ -46,7 +46,12 @@ export function readTable<Row>(
 
     const result = schema.safeParse(record);
     if (result.success) rows.push(result.data);
-    else result.error.issues.forEach(issue => report(`${String(issue.path[0])} ${issue.message}`));
+    for (const issue of result.error?.issues ?? []) {
+      const column = String(issue.path[0]);
+      if (!(column in record))
+        refuse([`${basename(path)}, row 1: the comma-separated header has no ${column} column`]);
+      report(`${column} ${issue.message}`);
+    }
   });
 
   refuse(problems);

@@ -57,6 +57,13 @@ test('refuses a Japanese university with no qualifying programme', () => {
   );
 });
 
+test('a table saved with semicolons is refused for its header', () => {
+  writeFileSync(join(folder, 'figures.csv'), 'university;field;value\nmit.edu;gradRate;0.9');
+  expect(() => readTables(folder)).toThrow(
+    'figures.csv, row 1: the comma-separated header has no university column',
+  );
+});
+
 test('keeps only open programmes that need no Japanese', () => {
   const kinds = readTables(folder).programmes.map(row => `${row.status} ${row.japanese_required}`);
   expect(new Set(kinds)).toEqual(new Set(['open no', 'open language-classes']));
