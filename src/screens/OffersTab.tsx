@@ -7,7 +7,7 @@ import { VaultRow } from '../components/vault/VaultRow';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { converterTo } from '../rules/exchange';
 import { leadersOf, priceOffer } from '../rules/offers/compare';
-import { describeMissing, formatNetCost } from '../rules/offers/wording';
+import { describeMissing, describeSurplus, formatNetCost } from '../rules/offers/wording';
 import {
   selectChosenOffer,
   selectComparedOffers,
@@ -21,11 +21,12 @@ function OfferRow({ offer, isChosen }: { offer: Offer; isChosen: boolean }) {
   const navigation = useNavigation();
   const asOffered = priceOffer(offer, converterTo(offer.currency, null), 'wholeDegree');
   const missing = describeMissing(asOffered.cost.missing);
+  const flag = missing ?? describeSurplus(asOffered);
   return (
     <Row
       title={offer.universityName}
       meta={`${formatNetCost(asOffered)} over ${countOf(offer.years, 'year')}`}
-      note={missing ? { text: missing, ink: 'caution' } : null}
+      note={flag ? { text: flag, ink: missing ? 'caution' : 'good' } : null}
       badge={isChosen ? { label: 'Chosen', tone: 'accent' } : null}
       onPress={() => navigation.navigate('OfferForm', { id: offer.id })}
     />

@@ -47,6 +47,13 @@ test('a published figure is a hint and never fills the field', async () => {
   expect(field('Housing')).toHaveDisplayValue('');
 });
 
+test('an offer whose grant is above its costs says so in the list', async () => {
+  await open('North College', { offers: [offer({ tuition: 1000 })] });
+  await type('Grant', '1500');
+  await tap('Save offer');
+  expect(control('North College')).toHaveTextContent(/Grants exceed these costs by US\$2,000/);
+});
+
 test('the length of the degree must be chosen', async () => {
   await open('Add offer');
   await type('University', 'Clark University');

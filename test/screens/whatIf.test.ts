@@ -51,6 +51,13 @@ test('unreadable text gets a message and counts for nothing', async () => {
   expect(control('North costs US$150,000', 'img')).toBeVisible();
 });
 
+test('a grant above the costs says by how much it exceeds them', async () => {
+  await tap('What-If');
+  await choose('South');
+  await type('Grant a year', '43000');
+  expect(screen.getByText('Grants exceed these costs by US$4,000')).toBeVisible();
+});
+
 test('Reset puts the boxes and the totals back', async () => {
   await tap('What-If');
   await type('Grant a year', '4000');

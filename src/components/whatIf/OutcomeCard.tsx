@@ -3,7 +3,7 @@ import { formatRate } from '../../rules/exchange';
 import { formatMoney } from '../../rules/money';
 import { isLowest } from '../../rules/offers/compare';
 import { levellingRate, type Outcome } from '../../rules/offers/scenario';
-import { formatNetCost } from '../../rules/offers/wording';
+import { describeSurplus, formatNetCost } from '../../rules/offers/wording';
 import { Card, Meta } from '../ui';
 import { OutcomeRow } from './OutcomeRow';
 
@@ -40,6 +40,7 @@ export function OutcomeCard({ outcome }: { outcome: Outcome }) {
           key={priced.offer.id}
           name={shortNameOf(priced.offer)}
           total={formatNetCost(priced)}
+          surplus={describeSurplus(priced)}
           change={change}
           currency={priced.currency}
           share={priced.rate === null ? null : priced.amount / fullAt}

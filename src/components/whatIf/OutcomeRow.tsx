@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { formatMoney } from '../../rules/money';
 import { CostBar } from '../offers/CostBar';
-import { Badge, Column, Text, Wrap } from '../ui';
+import { Badge, Column, Meta, Text, Wrap } from '../ui';
 
 interface OutcomeRowProps {
   name: string;
   total: string;
+  surplus: string | null;
   change: number;
   currency: string;
   /** How much of the bar it fills. Null for an offer that cannot be converted. */
@@ -16,6 +17,7 @@ interface OutcomeRowProps {
 export const OutcomeRow = memo(function OutcomeRow({
   name,
   total,
+  surplus,
   change,
   currency,
   share,
@@ -42,6 +44,7 @@ export const OutcomeRow = memo(function OutcomeRow({
           fullAt={1}
         />
       )}
+      {surplus && <Meta ink="good">{surplus}</Meta>}
     </Column>
   );
 });

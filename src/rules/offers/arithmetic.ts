@@ -1,8 +1,8 @@
 import { countOf } from '../../utils/words';
 import { formatRate } from '../exchange';
-import { formatExactMoney, formatMoney } from '../money';
+import { formatExactMoney } from '../money';
 import type { PricedOffer, Span } from './compare';
-import { formatNetCost } from './wording';
+import { formatNetCost, formatTotal } from './wording';
 
 export interface ArithmeticLine {
   label: string;
@@ -20,7 +20,7 @@ export function arithmeticOf(priced: PricedOffer, span: Span): ArithmeticLine[] 
   const partIfAny = (label: string, amount: number) => (amount === 0 ? [] : [part(label, amount)]);
   const total = (label: string, amount: number) => ({
     label,
-    amount: `${cost.missing.length > 0 ? 'At least ' : ''}${formatMoney(amount, offer.currency)}`,
+    amount: formatTotal(amount, offer.currency, cost.missing),
     isTotal: true,
   });
 

@@ -1,7 +1,7 @@
 import type { Budget, Offer } from '../../types/saved';
 import type { Converter } from '../exchange';
-import { formatMoney } from '../money';
 import { netCost } from './netCost';
+import { formatTotal } from './wording';
 
 export interface BudgetCheck {
   state: 'within' | 'over' | 'unknown';
@@ -30,7 +30,7 @@ export function checkBudget(offer: Offer, budget: Budget, converter: Converter):
       : { state: 'unknown', text: 'Too early to say if it is within budget' };
   }
 
-  const amount = `${isComplete ? '' : 'At least '}${formatMoney(excess, budget.currency)}`;
+  const amount = formatTotal(excess, budget.currency, missing);
   if (firstYear > laterYears)
     return { state: 'over', text: `${amount} over your budget in year one` };
   const when = firstYear < laterYears ? ' after year one' : '';

@@ -6,9 +6,12 @@ import type { RequiredPart } from './netCost';
 export const RATES_UNAVAILABLE = 'Rates unavailable';
 
 /** "US$157,573", or "At least US$158,251" while a part is missing. */
-export function formatNetCost({ amount, currency, cost }: PricedOffer): string {
-  return `${cost.missing.length > 0 ? 'At least ' : ''}${formatMoney(amount, currency)}`;
+export function formatTotal(amount: number, currency: string, missing: RequiredPart[]): string {
+  return `${missing.length > 0 ? 'At least ' : ''}${formatMoney(amount, currency)}`;
 }
+
+export const formatNetCost = ({ amount, currency, cost }: PricedOffer): string =>
+  formatTotal(amount, currency, cost.missing);
 
 /** "Housing is missing." Null for a complete offer. */
 export function describeMissing(missing: RequiredPart[]): string | null {
